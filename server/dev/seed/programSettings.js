@@ -1,0 +1,15 @@
+export const PROGRAM_SETTINGS = {
+  name: 'Capital Speed Assist',
+  supportPhone: '+17035550100',
+  supportEmail: 'support@example.com',
+  postalAddress: '1400 Key Boulevard, Suite 210, Arlington, VA 22209',
+  privacyUrl: 'https://example.com/privacy',
+  termsUrl: 'https://example.com/terms',
+  currency: 'USD',
+  country: 'US',
+  timeZone: 'America/New_York',
+  enrolmentFeeCents: 7500,
+  monthlyFeeCents: 8900,
+  unlockFeeCents: 3500,
+  requiredDocumentTypes: ['court_order', 'insurance', 'registration'],
+};

@@ -1,0 +1,2 @@
+export async function seedAppointments() {}
+export async function refreshAppointments() {}

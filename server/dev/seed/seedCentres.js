@@ -1,0 +1,2 @@
+export async function seedCentres() {}
+export async function seedFutureSlots() {}

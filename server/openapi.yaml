@@ -1,0 +1,842 @@
+# Generated from the route schemas by `npm run generate:api`. Do not edit.
+openapi: 3.1.0
+info:
+  title: Pacewell API
+  version: 1.0.0
+  description: >-
+    Money is integer cents, instants are ISO 8601 and calendar dates are
+    YYYY-MM-DD in the program's time zone. A list is `{ items, nextCursor }`;
+    pass `nextCursor` as `cursor` for the next page.
+
+
+    An error is an RFC 9457 problem document with a stable `code`. Each
+    operation lists its own codes. These can come from any operation:
+
+
+    | Status | Code |
+
+    | --- | --- |
+
+    | 400 | MALFORMED_REQUEST |
+
+    | 401 | UNAUTHORIZED |
+
+    | 404 | NOT_FOUND, also for another client's record |
+
+    | 413 | BODY_TOO_LARGE |
+
+    | 415 | UNSUPPORTED_ENCODING |
+
+    | 422 | VALIDATION_FAILED, with `errors` by field |
+
+    | 429 | RATE_LIMITED, with a Retry-After header |
+
+    | 500 | INTERNAL_ERROR |
+
+    | 503 | PROGRAM_NOT_CONFIGURED |
+components:
+  securitySchemes:
+    clientSession:
+      type: http
+      scheme: bearer
+    staffKey:
+      type: http
+      scheme: bearer
+  schemas:
+    AuditRecord:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        staffKeyId:
+          type: string
+          format: uuid
+        staffKeyName:
+          type: string
+        operationId:
+          type: string
+        pathParameters:
+          type: object
+          additionalProperties:
+            type: string
+        fieldNames:
+          type: array
+          items:
+            type: string
+        outcome:
+          type: string
+          enum:
+            - started
+            - succeeded
+            - failed
+        createdAt:
+          type: string
+          format: date-time
+      required:
+        - id
+        - staffKeyId
+        - staffKeyName
+        - operationId
+        - pathParameters
+        - fieldNames
+        - outcome
+        - createdAt
+    ClientState:
+      type: string
+      enum:
+        - prospect
+        - enrolled_pending
+        - installed
+        - suspended
+        - closed
+    Home:
+      type: object
+      properties:
+        client:
+          type: object
+          properties:
+            id:
+              type: string
+              format: uuid
+            state:
+              $ref: "#/components/schemas/ClientState"
+            firstName:
+              type:
+                - string
+                - "null"
+            lastName:
+              type:
+                - string
+                - "null"
+            email:
+              type: string
+          required:
+            - id
+            - state
+            - firstName
+            - lastName
+            - email
+        account:
+          type: object
+          properties:
+            balanceCents:
+              type: integer
+            pastDueCents:
+              type: integer
+            currency:
+              type: string
+            nextDueDate:
+              type:
+                - string
+                - "null"
+              format: date
+            compliance:
+              type: string
+              enum:
+                - good
+                - overdue
+          required:
+            - balanceCents
+            - pastDueCents
+            - currency
+            - nextDueDate
+            - compliance
+        autopayRunDate:
+          type:
+            - string
+            - "null"
+          format: date
+        unreadCount:
+          type: integer
+        nextAppointment:
+          type:
+            - object
+            - "null"
+          properties:
+            id:
+              type: string
+              format: uuid
+            service:
+              type: string
+              enum:
+                - installation
+                - repair
+                - removal
+            status:
+              type: string
+              enum:
+                - booked
+                - checked_in
+            startsAt:
+              type: string
+              format: date-time
+            endsAt:
+              type: string
+              format: date-time
+            checkInOpensAt:
+              type: string
+              format: date-time
+            timeZoneLabel:
+              type: string
+            centre:
+              type: object
+              properties:
+                id:
+                  type: string
+                  format: uuid
+                name:
+                  type: string
+                addressText:
+                  type: string
+                lat:
+                  type: number
+                lng:
+                  type: number
+              required:
+                - id
+                - name
+                - addressText
+                - lat
+                - lng
+          required:
+            - id
+            - service
+            - status
+            - startsAt
+            - endsAt
+            - checkInOpensAt
+            - timeZoneLabel
+            - centre
+        pendingPayments:
+          type: array
+          items:
+            type: object
+            properties:
+              id:
+                type: string
+                format: uuid
+              amountCents:
+                type: integer
+              purpose:
+                type: string
+                enum:
+                  - balance
+                  - unlock
+                  - enrolment
+            required:
+              - id
+              - amountCents
+              - purpose
+        unlockCodes:
+          type: array
+          items:
+            type: object
+            properties:
+              id:
+                type: string
+                format: uuid
+              code:
+                type: string
+              expiresAt:
+                type: string
+                format: date-time
+              vehicleModel:
+                type: string
+            required:
+              - id
+              - code
+              - expiresAt
+              - vehicleModel
+        completedEnrolmentSteps:
+          type:
+            - array
+            - "null"
+          items:
+            type: integer
+          description: For a prospect.
+        nextSteps:
+          type: array
+          items:
+            type: object
+            properties:
+              type:
+                type: string
+                enum:
+                  - book_installation
+                  - upload_documents
+                  - replace_document
+                  - watch_training
+                  - pay_enrolment_fee
+                  - fix_autopay
+              isDone:
+                type: boolean
+              doneCount:
+                type: integer
+              totalCount:
+                type: integer
+              documentType:
+                type: string
+                enum:
+                  - id_front
+                  - id_back
+                  - court_order
+                  - insurance
+                  - registration
+                  - other
+              rejectReason:
+                type: string
+            required:
+              - type
+              - isDone
+      required:
+        - client
+        - account
+        - autopayRunDate
+        - unreadCount
+        - nextAppointment
+        - pendingPayments
+        - unlockCodes
+        - completedEnrolmentSteps
+        - nextSteps
+    Problem:
+      type: object
+      properties:
+        title:
+          type: string
+        status:
+          type: integer
+        code:
+          type: string
+        detail:
+          type: string
+        errors:
+          type: object
+          additionalProperties:
+            type: string
+        retryAfterSeconds:
+          type: integer
+      required:
+        - title
+        - status
+        - code
+        - detail
+      additionalProperties: {}
+    ProgramSettings:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        supportPhone:
+          type: string
+        supportEmail:
+          type: string
+          maxLength: 254
+          format: email
+        postalAddress:
+          type: string
+          minLength: 1
+          maxLength: 200
+        privacyUrl:
+          type: string
+          minLength: 1
+          maxLength: 500
+          format: uri
+        termsUrl:
+          type: string
+          minLength: 1
+          maxLength: 500
+          format: uri
+        currency:
+          type: string
+        country:
+          type: string
+        timeZone:
+          type: string
+          minLength: 1
+          maxLength: 64
+        enrolmentFeeCents:
+          type: integer
+          minimum: 0
+          maximum: 10000000
+        monthlyFeeCents:
+          type: integer
+          minimum: 0
+          maximum: 10000000
+        unlockFeeCents:
+          type:
+            - integer
+            - "null"
+          minimum: 1
+          maximum: 10000000
+          description: Null where the program does not sell unlock codes.
+        requiredDocumentTypes:
+          type: array
+          items:
+            type: string
+            enum:
+              - court_order
+              - insurance
+              - registration
+          default:
+            - court_order
+            - insurance
+            - registration
+          description: Required in addition to both sides of the ID.
+        reminderChannels:
+          type: array
+          items:
+            type: string
+            enum:
+              - email
+              - sms
+              - voice
+        limits:
+          type: object
+          properties:
+            minPaymentCents:
+              type: integer
+            maxPaymentMethods:
+              type: integer
+            maxVehicles:
+              type: integer
+            maxDocuments:
+              type: integer
+            maxDocumentBytes:
+              type: integer
+            maxDocumentPages:
+              type: integer
+            maxNoteLength:
+              type: integer
+            maxPageSize:
+              type: integer
+          required:
+            - minPaymentCents
+            - maxPaymentMethods
+            - maxVehicles
+            - maxDocuments
+            - maxDocumentBytes
+            - maxDocumentPages
+            - maxNoteLength
+            - maxPageSize
+      required:
+        - name
+        - supportPhone
+        - supportEmail
+        - postalAddress
+        - privacyUrl
+        - termsUrl
+        - currency
+        - country
+        - timeZone
+        - enrolmentFeeCents
+        - monthlyFeeCents
+        - unlockFeeCents
+        - reminderChannels
+        - limits
+    Session:
+      type: object
+      properties:
+        token:
+          type: string
+        clientId:
+          type: string
+          format: uuid
+        isNewClient:
+          type: boolean
+      required:
+        - token
+        - clientId
+        - isNewClient
+  parameters: {}
+paths:
+  /home:
+    get:
+      operationId: getHome
+      summary: Read everything that the Home screen shows
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Home"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /health:
+    get:
+      operationId: getHealth
+      summary: Report that the process is running
+      tags:
+        - Public
+      security: []
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  status:
+                    type: string
+                    enum:
+                      - ok
+                required:
+                  - status
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /ready:
+    get:
+      operationId: getReadiness
+      summary: Report that the migrated database is reachable
+      tags:
+        - Public
+      security: []
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  status:
+                    type: string
+                    enum:
+                      - ok
+                required:
+                  - status
+        "503":
+          description: DATABASE_UNAVAILABLE
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /auth/start:
+    post:
+      operationId: startSignIn
+      summary: Email a one-time sign-in code
+      tags:
+        - Public
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                email:
+                  type: string
+                  maxLength: 254
+                  format: email
+              required:
+                - email
+      responses:
+        "204":
+          description: No Content
+        "429":
+          description: RATE_LIMITED
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        "503":
+          description: EMAIL_NOT_SENT, PROGRAM_NOT_CONFIGURED
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /auth/verify:
+    post:
+      operationId: completeSignIn
+      summary: Exchange a sign-in code for a session token
+      tags:
+        - Public
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                email:
+                  type: string
+                  maxLength: 254
+                  format: email
+                code:
+                  type: string
+                  pattern: ^\d{6}$
+                  description: Spaces and hyphens are ignored.
+              required:
+                - email
+                - code
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Session"
+        "422":
+          description: CODE_INCORRECT, CODE_EXPIRED
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        "429":
+          description: RATE_LIMITED
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /auth/session:
+    delete:
+      operationId: deleteSession
+      summary: Revoke this session
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      responses:
+        "204":
+          description: No Content
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /auth/sessions:
+    delete:
+      operationId: deleteAllSessions
+      summary: Revoke every session of the client
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      responses:
+        "204":
+          description: No Content
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /program-settings:
+    get:
+      operationId: getProgramSettings
+      summary: Read the program's contact details, fees and limits
+      tags:
+        - Public
+      security: []
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ProgramSettings"
+        "503":
+          description: PROGRAM_NOT_CONFIGURED
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /staff/program-settings:
+    put:
+      operationId: saveProgramSettings
+      summary: Publish the program's settings and fees
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                name:
+                  type: string
+                  minLength: 1
+                  maxLength: 60
+                supportPhone:
+                  type: string
+                supportEmail:
+                  type: string
+                  maxLength: 254
+                  format: email
+                postalAddress:
+                  type: string
+                  minLength: 1
+                  maxLength: 200
+                privacyUrl:
+                  type: string
+                  minLength: 1
+                  maxLength: 500
+                  format: uri
+                termsUrl:
+                  type: string
+                  minLength: 1
+                  maxLength: 500
+                  format: uri
+                currency:
+                  type: string
+                country:
+                  type: string
+                timeZone:
+                  type: string
+                  minLength: 1
+                  maxLength: 64
+                enrolmentFeeCents:
+                  type: integer
+                  minimum: 0
+                  maximum: 10000000
+                monthlyFeeCents:
+                  type: integer
+                  minimum: 0
+                  maximum: 10000000
+                unlockFeeCents:
+                  type:
+                    - integer
+                    - "null"
+                  minimum: 1
+                  maximum: 10000000
+                  description: Null where the program does not sell unlock codes.
+                requiredDocumentTypes:
+                  type: array
+                  items:
+                    type: string
+                    enum:
+                      - court_order
+                      - insurance
+                      - registration
+                  default:
+                    - court_order
+                    - insurance
+                    - registration
+                  description: Required in addition to both sides of the ID.
+              required:
+                - name
+                - supportPhone
+                - supportEmail
+                - postalAddress
+                - privacyUrl
+                - termsUrl
+                - currency
+                - country
+                - timeZone
+                - enrolmentFeeCents
+                - monthlyFeeCents
+                - unlockFeeCents
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ProgramSettings"
+        "409":
+          description: CURRENCY_IN_USE
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /staff/audit-records:
+    get:
+      operationId: listAuditRecords
+      summary: List staff writes, newest first
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      parameters:
+        - schema:
+            type: string
+            pattern: ^\d{1,15}$
+          required: false
+          name: cursor
+          in: query
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 100
+            default: 30
+          required: false
+          name: limit
+          in: query
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/AuditRecord"
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+webhooks: {}

@@ -1,0 +1,36 @@
+export async function insertAccount(transaction, clientId) {
+  await transaction.executeStatement('INSERT INTO accounts (client_id) VALUES ($1)', [clientId]);
+}
+
+export function findAccountForUpdate(transaction, clientId) {
+  // Locking the client row too makes `client_state` current after a wait for the lock.
+  return transaction.queryRow(
+    `SELECT accounts.client_id, balance_cents, next_due_date, compliance, next_billing_date,
+       clients.state AS client_state
+     FROM accounts JOIN clients ON clients.id = accounts.client_id
+     WHERE accounts.client_id = $1
+     FOR NO KEY UPDATE`,
+    [clientId],
+  );
+}
+
+export async function updateAccountBalance(transaction, clientId, { balanceCents, nextDueDate }) {
+  await transaction.executeStatement(
+    'UPDATE accounts SET balance_cents = $2, next_due_date = $3 WHERE client_id = $1',
+    [clientId, balanceCents, nextDueDate],
+  );
+}
+
+export async function updateCompliance(transaction, clientId, compliance) {
+  await transaction.executeStatement('UPDATE accounts SET compliance = $2 WHERE client_id = $1', [
+    clientId,
+    compliance,
+  ]);
+}
+
+export async function updateNextBillingDate(transaction, clientId, nextBillingDate) {
+  await transaction.executeStatement(
+    'UPDATE accounts SET next_billing_date = $2 WHERE client_id = $1',
+    [clientId, nextBillingDate],
+  );
+}
