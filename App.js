@@ -1,0 +1,36 @@
+import { useFonts } from 'expo-font';
+import { ErrorBoundary } from 'react-error-boundary';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import ToastHost from './components/common/ToastHost';
+import { AdaptersContext } from './context/AdaptersContext';
+import { ServerDataProvider } from './context/ServerDataProvider';
+import { SessionProvider } from './context/SessionContext';
+import AppNavigator from './navigation/AppNavigator';
+import CrashScreen from './screens/CrashScreen';
+import { FONT_FILES } from './styles/fontFiles';
+
+export default function App({ adapters, apiUrl }) {
+  const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
+  if (!areFontsLoaded && !fontError) return null;
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <ErrorBoundary FallbackComponent={CrashScreen}>
+            <AdaptersContext value={adapters}>
+              <ServerDataProvider apiUrl={apiUrl}>
+                <SessionProvider>
+                  <AppNavigator />
+                </SessionProvider>
+              </ServerDataProvider>
+            </AdaptersContext>
+          </ErrorBoundary>
+          <ToastHost />
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

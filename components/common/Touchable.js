@@ -1,0 +1,13 @@
+import { Pressable } from 'react-native';
+import { PRESSED_STYLE } from '../../styles/tokens';
+
+/** A Pressable with the app's press feedback and, by default, the button role. */
+export default function Touchable({ role = 'button', style, ...pressableProps }) {
+  return (
+    <Pressable
+      role={role}
+      style={({ pressed }) => [style, pressed && PRESSED_STYLE]}
+      {...pressableProps}
+    />
+  );
+}

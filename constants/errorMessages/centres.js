@@ -1,0 +1,1 @@
+export const CENTRES_ERROR_MESSAGES = {};

@@ -1,0 +1,1 @@
+export const ENROLMENT_ERROR_MESSAGES = {};

@@ -1,0 +1,5 @@
+export const SERVICE_LABELS = {
+  installation: 'Installation',
+  repair: 'Repair',
+  removal: 'Removal',
+};

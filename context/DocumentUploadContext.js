@@ -1,0 +1,3 @@
+export function DocumentUploadProvider({ children }) {
+  return children;
+}

@@ -1,0 +1,3 @@
+export function EnrolmentDraftProvider({ children }) {
+  return children;
+}

@@ -1,0 +1,5 @@
+export function createFixtures() {
+  return { autopay: { nextRunDate: null } };
+}
+
+export const routes = [];

@@ -1,0 +1,5 @@
+export function createFixtures() {
+  return { payments: [], unlockCodes: [] };
+}
+
+export const routes = [];

@@ -1,0 +1,5 @@
+export function createFixtures() {
+  return {};
+}
+
+export const routes = [];

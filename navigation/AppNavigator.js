@@ -1,0 +1,72 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import * as SplashScreen from 'expo-splash-screen';
+import PushListener from '../components/inbox/PushListener';
+import { ROUTES } from '../constants/routes';
+import { DocumentUploadProvider } from '../context/DocumentUploadContext';
+import { EnrolmentDraftProvider } from '../context/EnrolmentDraftContext';
+import { useSession } from '../context/SessionContext';
+import SignInCodeScreen from '../screens/signIn/SignInCodeScreen';
+import SignInEmailScreen from '../screens/signIn/SignInEmailScreen';
+import WelcomeScreen from '../screens/signIn/WelcomeScreen';
+import { COLORS } from '../styles/tokens';
+import MainTabs from './MainTabs';
+import { rootNavigation } from './rootNavigation';
+import { STACK_SCREENS } from './stackScreens';
+
+const Stack = createNativeStackNavigator();
+
+const THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: COLORS.primary, background: COLORS.page },
+};
+const SCREEN_OPTIONS = { headerShown: false };
+const NEW_CLIENT_STATE = { routes: [{ name: ROUTES.TABS }, { name: ROUTES.ENROLMENT }] };
+
+function SignedOutStack() {
+  return (
+    <BottomSheetModalProvider>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        <Stack.Screen name={ROUTES.WELCOME} component={WelcomeScreen} />
+        <Stack.Screen name={ROUTES.SIGN_IN_EMAIL} component={SignInEmailScreen} />
+        <Stack.Screen name={ROUTES.SIGN_IN_CODE} component={SignInCodeScreen} />
+      </Stack.Navigator>
+    </BottomSheetModalProvider>
+  );
+}
+
+// A sheet renders at BottomSheetModalProvider, so every context that it reads must be above that.
+function SignedInStack() {
+  return (
+    <EnrolmentDraftProvider>
+      <DocumentUploadProvider>
+        <BottomSheetModalProvider>
+          <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+            <Stack.Screen name={ROUTES.TABS} component={MainTabs} />
+            {Object.entries(STACK_SCREENS).map(([name, component]) => (
+              <Stack.Screen key={name} name={name} component={component} />
+            ))}
+          </Stack.Navigator>
+          <PushListener />
+        </BottomSheetModalProvider>
+      </DocumentUploadProvider>
+    </EnrolmentDraftProvider>
+  );
+}
+
+export default function AppNavigator() {
+  const { session } = useSession();
+
+  return (
+    <NavigationContainer
+      key={session?.clientId ?? 'signed-out'}
+      ref={rootNavigation}
+      theme={THEME}
+      initialState={session?.isNewClient ? NEW_CLIENT_STATE : undefined}
+      onReady={SplashScreen.hide}
+    >
+      {session ? <SignedInStack /> : <SignedOutStack />}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,18 @@
+import { timeoutManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+// React Native's Animated then finishes at once, instead of updating state outside act().
+Object.defineProperty(Platform, 'isDisableAnimations', { value: true });
+
+configure({ asyncUtilTimeout: 20_000 });
+
+// A query's retry or garbage collection timer must not keep the test process alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  clearInterval: (timer) => clearInterval(timer),
+});
+
+beforeEach(() => jest.clearAllMocks());
