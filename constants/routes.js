@@ -24,7 +24,6 @@ export const ROUTES = {
   DOCUMENT_UPLOAD: 'DocumentUpload', // { documentType }
   DOCUMENT: 'Document', // { documentId }
   CENTRE: 'Centre', // { centreId }
-  CENTRE_PICKER: 'CentrePicker',
   SLOT_PICKER: 'SlotPicker', // { centreId?, appointmentId? }
   APPOINTMENT: 'Appointment', // { appointmentId? }
   CHECK_IN: 'CheckIn',

@@ -10,7 +10,6 @@ import CheckInScreen from '../screens/appointments/CheckInScreen';
 import AutopayScreen from '../screens/billing/AutopayScreen';
 import BalanceScreen from '../screens/billing/BalanceScreen';
 import PaymentMethodsScreen from '../screens/billing/PaymentMethodsScreen';
-import CentrePickerScreen from '../screens/centres/CentrePickerScreen';
 import CentreScreen from '../screens/centres/CentreScreen';
 import SlotPickerScreen from '../screens/centres/SlotPickerScreen';
 import DocumentScreen from '../screens/documents/DocumentScreen';
@@ -45,7 +44,6 @@ export const STACK_SCREENS = {
   [ROUTES.DOCUMENT_UPLOAD]: DocumentUploadScreen,
   [ROUTES.DOCUMENT]: DocumentScreen,
   [ROUTES.CENTRE]: CentreScreen,
-  [ROUTES.CENTRE_PICKER]: CentrePickerScreen,
   [ROUTES.SLOT_PICKER]: SlotPickerScreen,
   [ROUTES.APPOINTMENT]: AppointmentScreen,
   [ROUTES.CHECK_IN]: CheckInScreen,

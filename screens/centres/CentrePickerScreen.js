@@ -1,5 +1,0 @@
-import ScreenLayout from '../../components/common/ScreenLayout';
-
-export default function CentrePickerScreen() {
-  return <ScreenLayout title="CentrePicker" />;
-}
