@@ -1,4 +1,5 @@
 import escapeHtml from 'escape-html';
+import { convertTextToHtml } from '../../utils/html.js';
 import { formatPhoneNumber } from '../../utils/phoneNumbers.js';
 
 /**
@@ -32,10 +33,6 @@ const STYLES = {
   footnote: 'margin:0;color:#616E85;font-size:13px;line-height:20px',
   footer: 'padding:20px 28px;color:#616E85;font-size:12px;line-height:19px;text-align:center',
 };
-
-function convertTextToHtml(text) {
-  return escapeHtml(text).replace(/\r?\n/g, '<br>');
-}
 
 function renderElement(tagName, styleName, text) {
   return text
