@@ -82,6 +82,129 @@ components:
         - fieldNames
         - outcome
         - createdAt
+    Centre:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        lat:
+          type: number
+          minimum: -90
+          maximum: 90
+        lng:
+          type: number
+          minimum: -180
+          maximum: 180
+        addressText:
+          type: string
+          minLength: 1
+          maxLength: 200
+        phone:
+          type: string
+        timeZone:
+          type: string
+          minLength: 1
+          maxLength: 64
+        hoursJson:
+          type: object
+          properties:
+            mon:
+              $ref: "#/components/schemas/DayHours"
+            tue:
+              $ref: "#/components/schemas/DayHours"
+            wed:
+              $ref: "#/components/schemas/DayHours"
+            thu:
+              $ref: "#/components/schemas/DayHours"
+            fri:
+              $ref: "#/components/schemas/DayHours"
+            sat:
+              $ref: "#/components/schemas/DayHours"
+            sun:
+              $ref: "#/components/schemas/DayHours"
+          additionalProperties: false
+          description: Opening hours in the centre's time zone. A closed day is absent.
+        services:
+          type: array
+          items:
+            type: string
+            enum:
+              - installation
+              - repair
+              - removal
+          minItems: 1
+          maxItems: 3
+        active:
+          type: boolean
+          description: An inactive centre is unlisted and has no slots.
+        id:
+          type: string
+          format: uuid
+        utcOffsets:
+          type: array
+          items:
+            type: object
+            properties:
+              startsAt:
+                type: string
+                format: date-time
+              offsetMinutes:
+                type: integer
+              label:
+                type: string
+            required:
+              - startsAt
+              - offsetMinutes
+              - label
+          description: The time zone's offsets this year and next, earliest first.
+      required:
+        - name
+        - lat
+        - lng
+        - addressText
+        - phone
+        - timeZone
+        - hoursJson
+        - services
+        - active
+        - id
+        - utcOffsets
+    CentreList:
+      type: object
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Centre"
+        nextCursor:
+          type:
+            - string
+            - "null"
+        origin:
+          type:
+            - object
+            - "null"
+          properties:
+            postcode:
+              type: string
+            locality:
+              type: string
+            lat:
+              type: number
+            lng:
+              type: number
+          required:
+            - postcode
+            - locality
+            - lat
+            - lng
+          description: The position of `postcode`, or null without that parameter.
+      required:
+        - items
+        - nextCursor
+        - origin
     ClientState:
       type: string
       enum:
@@ -90,6 +213,18 @@ components:
         - installed
         - suspended
         - closed
+    DayHours:
+      type: object
+      properties:
+        opens:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+        closes:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+      required:
+        - opens
+        - closes
     Home:
       type: object
       properties:
@@ -450,6 +585,36 @@ components:
         - token
         - clientId
         - isNewClient
+    Slot:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        centreId:
+          type: string
+          format: uuid
+        startsAt:
+          type: string
+          format: date-time
+          description: With the centre's UTC offset.
+        endsAt:
+          type: string
+          format: date-time
+        timeZoneLabel:
+          type: string
+        capacity:
+          type: integer
+        booked:
+          type: integer
+      required:
+        - id
+        - centreId
+        - startsAt
+        - endsAt
+        - timeZoneLabel
+        - capacity
+        - booked
   parameters: {}
 paths:
   /home:
@@ -781,6 +946,498 @@ paths:
                 $ref: "#/components/schemas/ProgramSettings"
         "409":
           description: CURRENCY_IN_USE
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /centres:
+    get:
+      operationId: listCentres
+      summary: List the active service centres by name, and locate a postcode
+      description: The app sorts by distance itself, so the client's position is never sent.
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      parameters:
+        - schema:
+            type: string
+            minLength: 1
+            maxLength: 20
+            description: A ZIP or ZIP+4 code.
+          required: false
+          description: A ZIP or ZIP+4 code.
+          name: postcode
+          in: query
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CentreList"
+        "422":
+          description: POSTCODE_UNKNOWN
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /centres/{id}:
+    get:
+      operationId: getCentre
+      summary: Read a service centre, active or not
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Centre"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /staff/centres:
+    get:
+      operationId: listAllCentres
+      summary: List every service centre by name, inactive ones included
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Centre"
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+    post:
+      operationId: createCentre
+      summary: Publish a service centre
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                name:
+                  type: string
+                  minLength: 1
+                  maxLength: 80
+                lat:
+                  type: number
+                  minimum: -90
+                  maximum: 90
+                lng:
+                  type: number
+                  minimum: -180
+                  maximum: 180
+                addressText:
+                  type: string
+                  minLength: 1
+                  maxLength: 200
+                phone:
+                  type: string
+                timeZone:
+                  type: string
+                  minLength: 1
+                  maxLength: 64
+                hoursJson:
+                  type: object
+                  properties:
+                    mon:
+                      $ref: "#/components/schemas/DayHours"
+                    tue:
+                      $ref: "#/components/schemas/DayHours"
+                    wed:
+                      $ref: "#/components/schemas/DayHours"
+                    thu:
+                      $ref: "#/components/schemas/DayHours"
+                    fri:
+                      $ref: "#/components/schemas/DayHours"
+                    sat:
+                      $ref: "#/components/schemas/DayHours"
+                    sun:
+                      $ref: "#/components/schemas/DayHours"
+                  additionalProperties: false
+                  description: Opening hours in the centre's time zone. A closed day is absent.
+                services:
+                  type: array
+                  items:
+                    type: string
+                    enum:
+                      - installation
+                      - repair
+                      - removal
+                  minItems: 1
+                  maxItems: 3
+                active:
+                  type: boolean
+                  default: true
+                  description: An inactive centre is unlisted and has no slots.
+              required:
+                - name
+                - lat
+                - lng
+                - addressText
+                - phone
+                - timeZone
+                - hoursJson
+                - services
+      responses:
+        "201":
+          description: Created
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Centre"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /staff/centres/{id}:
+    patch:
+      operationId: updateCentre
+      summary: Change or deactivate a service centre
+      description: Booked appointments are kept.
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                name:
+                  type: string
+                  minLength: 1
+                  maxLength: 80
+                lat:
+                  type: number
+                  minimum: -90
+                  maximum: 90
+                lng:
+                  type: number
+                  minimum: -180
+                  maximum: 180
+                addressText:
+                  type: string
+                  minLength: 1
+                  maxLength: 200
+                phone:
+                  type: string
+                timeZone:
+                  type: string
+                  minLength: 1
+                  maxLength: 64
+                hoursJson:
+                  type: object
+                  properties:
+                    mon:
+                      $ref: "#/components/schemas/DayHours"
+                    tue:
+                      $ref: "#/components/schemas/DayHours"
+                    wed:
+                      $ref: "#/components/schemas/DayHours"
+                    thu:
+                      $ref: "#/components/schemas/DayHours"
+                    fri:
+                      $ref: "#/components/schemas/DayHours"
+                    sat:
+                      $ref: "#/components/schemas/DayHours"
+                    sun:
+                      $ref: "#/components/schemas/DayHours"
+                  additionalProperties: false
+                  description: Opening hours in the centre's time zone. A closed day is absent.
+                services:
+                  type: array
+                  items:
+                    type: string
+                    enum:
+                      - installation
+                      - repair
+                      - removal
+                  minItems: 1
+                  maxItems: 3
+                active:
+                  type: boolean
+                  description: An inactive centre is unlisted and has no slots.
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Centre"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /centres/{id}/slots:
+    get:
+      operationId: listSlots
+      summary: List a centre's next 500 slots, full ones included
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Slot"
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /staff/centres/{id}/slots:
+    get:
+      operationId: listSlotsByDate
+      summary: List a centre's slots from one of its calendar dates to another,
+        inclusive
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+        - schema:
+            type: string
+            format: date
+          required: true
+          name: from
+          in: query
+        - schema:
+            type: string
+            format: date
+          required: true
+          name: to
+          in: query
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Slot"
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+    post:
+      operationId: publishSlots
+      summary: Publish slots in bulk
+      description: "Safe to repeat: a slot that already starts at the same instant is
+        returned unchanged."
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                slots:
+                  type: array
+                  items:
+                    type: object
+                    properties:
+                      startsAt:
+                        type: string
+                        format: date-time
+                      endsAt:
+                        type: string
+                        format: date-time
+                      capacity:
+                        type: integer
+                        minimum: 0
+                        maximum: 1000
+                    required:
+                      - startsAt
+                      - endsAt
+                      - capacity
+                  minItems: 1
+                  maxItems: 500
+              required:
+                - slots
+      responses:
+        "201":
+          description: Created
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Slot"
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /staff/slots/{id}:
+    patch:
+      operationId: changeSlotCapacity
+      summary: Change a slot's capacity
+      description: A capacity equal to `booked` closes the slot to new bookings.
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                capacity:
+                  type: integer
+                  minimum: 0
+                  maximum: 1000
+              required:
+                - capacity
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Slot"
+        "409":
+          description: CAPACITY_BELOW_BOOKED
           content:
             application/problem+json:
               schema:

@@ -1,0 +1,26 @@
+import { createSinglePage } from '../../db/pagination.js';
+import { NotFoundError } from '../../http/errors.js';
+import { findCentre, listActiveCentres, updateCentre } from './centres.repository.js';
+import { locatePostcode } from './postcodes.js';
+import { listUtcOffsets } from './utcOffsets.js';
+
+export function formatCentre(centre) {
+  return { ...centre, utcOffsets: listUtcOffsets(centre.timeZone) };
+}
+
+export async function searchCentres(database, postcode) {
+  const origin = postcode ? locatePostcode(postcode) : null;
+  const centres = await listActiveCentres(database);
+  return { ...createSinglePage(centres.map(formatCentre)), origin };
+}
+
+export async function getCentre(database, centreId) {
+  const centre = await findCentre(database, centreId);
+  if (!centre) throw new NotFoundError(`centreId=${centreId} does not exist`);
+  return formatCentre(centre);
+}
+
+export async function editCentre(database, centreId, changes) {
+  await getCentre(database, centreId);
+  return formatCentre(await updateCentre(database, centreId, changes));
+}

@@ -1,0 +1,63 @@
+import { createSinglePage } from '../../db/pagination.js';
+import { ConflictError, NotFoundError } from '../../http/errors.js';
+import { formatZonedInstant, getTimeZoneLabel } from '../../utils/dates.js';
+import { getCentre } from '../centres/centres.service.js';
+import {
+  findSlot,
+  insertSlots,
+  listFutureSlots,
+  listSlotsByDate,
+  listSlotsByStart,
+  updateSlotCapacity,
+} from './slots.repository.js';
+
+export const MAX_LISTED_SLOTS = 500;
+
+function formatSlot(slot, { timeZone }) {
+  return {
+    ...slot,
+    startsAt: formatZonedInstant(slot.startsAt, timeZone),
+    endsAt: formatZonedInstant(slot.endsAt, timeZone),
+    timeZoneLabel: getTimeZoneLabel(slot.startsAt, timeZone),
+  };
+}
+
+function createSlotPage(slots, centre) {
+  return createSinglePage(slots.map((slot) => formatSlot(slot, centre)));
+}
+
+export async function getFutureSlots(database, centreId) {
+  const centre = await getCentre(database, centreId);
+  const slots = centre.active ? await listFutureSlots(database, centreId, MAX_LISTED_SLOTS) : [];
+  return createSlotPage(slots, centre);
+}
+
+export async function getSlotsByDate(database, centreId, dateRange) {
+  const centre = await getCentre(database, centreId);
+  return createSlotPage(await listSlotsByDate(database, centre, dateRange), centre);
+}
+
+export async function publishSlots(database, centreId, slotInputs) {
+  const centre = await getCentre(database, centreId);
+  // ISO 8601 allows offsets and precisions that PostgreSQL refuses or rounds.
+  const slots = slotInputs.map(({ startsAt, endsAt, capacity }) => ({
+    startsAt: new Date(startsAt),
+    endsAt: new Date(endsAt),
+    capacity,
+  }));
+  await insertSlots(database, centreId, slots);
+  const startInstants = slots.map((slot) => slot.startsAt);
+  return createSlotPage(await listSlotsByStart(database, centreId, startInstants), centre);
+}
+
+export async function changeSlotCapacity(database, slotId, capacity) {
+  const updatedSlot = await updateSlotCapacity(database, slotId, capacity);
+  if (updatedSlot) return formatSlot(updatedSlot, await getCentre(database, updatedSlot.centreId));
+
+  const slot = await findSlot(database, slotId);
+  if (!slot) throw new NotFoundError(`slotId=${slotId} does not exist`);
+  throw new ConflictError(
+    'CAPACITY_BELOW_BOOKED',
+    `capacity=${capacity} is less than booked=${slot.booked}`,
+  );
+}
