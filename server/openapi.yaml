@@ -43,6 +43,43 @@ components:
       type: http
       scheme: bearer
   schemas:
+    Account:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+        balanceCents:
+          type: integer
+          description: Negative when the client is in credit.
+        pastDueCents:
+          type: integer
+        currency:
+          type: string
+        nextDueDate:
+          type:
+            - string
+            - "null"
+          format: date
+        compliance:
+          type: string
+          enum:
+            - good
+            - overdue
+        nextBillingDate:
+          type:
+            - string
+            - "null"
+          format: date
+          description: First day of the next billing cycle. Null before installation.
+      required:
+        - clientId
+        - balanceCents
+        - pastDueCents
+        - currency
+        - nextDueDate
+        - compliance
+        - nextBillingDate
     AuditRecord:
       type: object
       properties:
@@ -82,6 +119,111 @@ components:
         - fieldNames
         - outcome
         - createdAt
+    Autopay:
+      type: object
+      properties:
+        enabled:
+          type: boolean
+        methodId:
+          type:
+            - string
+            - "null"
+          format: uuid
+        chargeDay:
+          type:
+            - integer
+            - "null"
+          minimum: 1
+          maximum: 28
+          description: Null until first turned on.
+        nextRunDate:
+          type:
+            - string
+            - "null"
+          format: date
+        nextRunAt:
+          type:
+            - string
+            - "null"
+          format: date-time
+          description: The start of nextRunDate in the program's time zone.
+        consentText:
+          type: string
+          description: Recorded when autopay is turned on or changed.
+        consentedAt:
+          type:
+            - string
+            - "null"
+          format: date-time
+        chargeDayOptions:
+          type: array
+          items:
+            $ref: "#/components/schemas/ChargeDayOption"
+          description: The next run that each charge day gives if it is saved today.
+      required:
+        - enabled
+        - methodId
+        - chargeDay
+        - nextRunDate
+        - nextRunAt
+        - consentText
+        - consentedAt
+        - chargeDayOptions
+    AutopayInput:
+      oneOf:
+        - type: object
+          properties:
+            enabled:
+              type: boolean
+              enum:
+                - true
+            methodId:
+              type: string
+              format: uuid
+            chargeDay:
+              type: integer
+              minimum: 1
+              maximum: 28
+          required:
+            - enabled
+            - methodId
+            - chargeDay
+        - type: object
+          properties:
+            enabled:
+              type: boolean
+              enum:
+                - false
+          required:
+            - enabled
+    CardInput:
+      type: object
+      properties:
+        number:
+          type: string
+          pattern: ^\d{12,19}$
+        expMonth:
+          type: integer
+          minimum: 1
+          maximum: 12
+        expYear:
+          type: integer
+          minimum: 2000
+          maximum: 2099
+        cvc:
+          type: string
+          pattern: ^\d{3,4}$
+        postalCode:
+          type: string
+          pattern: ^[A-Za-z0-9 -]{3,12}$
+        isDefault:
+          type: boolean
+          description: The first card is always the default.
+      required:
+        - number
+        - expMonth
+        - expYear
+        - cvc
     Centre:
       type: object
       properties:
@@ -205,6 +347,23 @@ components:
         - items
         - nextCursor
         - origin
+    ChargeDayOption:
+      type: object
+      properties:
+        chargeDay:
+          type: integer
+          minimum: 1
+          maximum: 28
+        runDate:
+          type: string
+          format: date
+        expectedAmountCents:
+          type: integer
+          description: The balance plus the fees that post by runDate. 0 if no charge.
+      required:
+        - chargeDay
+        - runDate
+        - expectedAmountCents
     ClientState:
       type: string
       enum:
@@ -434,6 +593,85 @@ components:
         - unlockCodes
         - completedEnrolmentSteps
         - nextSteps
+    LedgerEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          type: string
+          enum:
+            - opening_balance
+            - enrolment_fee
+            - monthly_fee
+            - charge
+            - payment
+            - refund
+            - credit
+            - write_off
+        amountCents:
+          type: integer
+          description: Negative for a payment or credit.
+        balanceAfterCents:
+          type: integer
+        description:
+          type: string
+        dueDate:
+          type:
+            - string
+            - "null"
+          format: date
+        paymentId:
+          type:
+            - string
+            - "null"
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+      required:
+        - id
+        - kind
+        - amountCents
+        - balanceAfterCents
+        - description
+        - dueDate
+        - paymentId
+        - createdAt
+    PaymentMethod:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        brand:
+          type: string
+          examples:
+            - visa
+            - mastercard
+            - american-express
+        last4:
+          type: string
+        expMonth:
+          type: integer
+        expYear:
+          type: integer
+        isDefault:
+          type: boolean
+        isExpired:
+          type: boolean
+        isUsedByAutopay:
+          type: boolean
+      required:
+        - id
+        - brand
+        - last4
+        - expMonth
+        - expYear
+        - isDefault
+        - isExpired
+        - isUsedByAutopay
     Problem:
       type: object
       properties:
@@ -946,6 +1184,420 @@ paths:
                 $ref: "#/components/schemas/ProgramSettings"
         "409":
           description: CURRENCY_IN_USE
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /account:
+    get:
+      operationId: getAccount
+      summary: Read the balance, next due date and compliance
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Account"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /ledger-entries:
+    get:
+      operationId: listLedgerEntries
+      summary: List fees, payments and credits with the running balance, newest first
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      parameters:
+        - schema:
+            type: string
+            pattern: ^\d{1,15}$
+          required: false
+          name: cursor
+          in: query
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 100
+            default: 30
+          required: false
+          name: limit
+          in: query
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/LedgerEntry"
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /staff/clients/{id}/ledger-entries:
+    get:
+      operationId: listClientLedgerEntries
+      summary: List a client's ledger entries, newest first
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+        - schema:
+            type: string
+            pattern: ^\d{1,15}$
+          required: false
+          name: cursor
+          in: query
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 100
+            default: 30
+          required: false
+          name: limit
+          in: query
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/LedgerEntry"
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+    post:
+      operationId: postAdjustment
+      summary: Post a charge or a credit to a client's balance
+      description: A charge is due in 35 days. Repeating the request returns the first
+        entry.
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+        - schema:
+            type: string
+            pattern: ^[\w-]{8,64}$
+          required: true
+          name: idempotency-key
+          in: header
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                kind:
+                  type: string
+                  enum:
+                    - charge
+                    - credit
+                amountCents:
+                  type: integer
+                  minimum: 1
+                  maximum: 10000000
+                  description: Positive for either kind.
+                description:
+                  type: string
+                  minLength: 1
+                  maxLength: 120
+                  description: Shown to the client.
+              required:
+                - kind
+                - amountCents
+                - description
+      responses:
+        "201":
+          description: Created
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LedgerEntry"
+        "409":
+          description: CLIENT_NOT_ENROLLED, IDEMPOTENCY_KEY_REUSED, BALANCE_LIMIT_EXCEEDED
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /payment-methods:
+    get:
+      operationId: listPaymentMethods
+      summary: List saved cards, the default first
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/PaymentMethod"
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+    post:
+      operationId: addPaymentMethod
+      summary: Tokenise and save a card
+      description: A saved card with the same brand and last four digits is updated instead.
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CardInput"
+      responses:
+        "201":
+          description: Created
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PaymentMethod"
+        "403":
+          description: STATE_NOT_ALLOWED, unless the client is enrolled_pending,
+            installed, suspended, closed
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        "409":
+          description: TOO_MANY_CARDS
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        "422":
+          description: CARD_EXPIRED, CARD_REFUSED
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        "503":
+          description: CARD_NOT_SAVED
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /payment-methods/{id}/default:
+    put:
+      operationId: setDefaultPaymentMethod
+      summary: Make a card the default
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PaymentMethod"
+        "403":
+          description: STATE_NOT_ALLOWED, unless the client is enrolled_pending,
+            installed, suspended, closed
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        "422":
+          description: CARD_EXPIRED
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /payment-methods/{id}:
+    delete:
+      operationId: removePaymentMethod
+      summary: Remove a card
+      description: Removing the default card promotes the newest unexpired one.
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "204":
+          description: No Content
+        "403":
+          description: STATE_NOT_ALLOWED, unless the client is enrolled_pending,
+            installed, suspended, closed
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        "409":
+          description: METHOD_USED_BY_AUTOPAY
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /autopay:
+    get:
+      operationId: getAutopay
+      summary: Read the autopay settings and the next scheduled charge
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Autopay"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+    put:
+      operationId: saveAutopay
+      summary: Turn autopay on or off, or change its card or charge day
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AutopayInput"
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Autopay"
+        "403":
+          description: STATE_NOT_ALLOWED, unless the client is enrolled_pending,
+            installed, suspended
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        "422":
+          description: CARD_EXPIRED
           content:
             application/problem+json:
               schema:

@@ -7,8 +7,16 @@ CREATE TABLE accounts (
   compliance text NOT NULL DEFAULT 'good' CHECK (compliance IN ('good', 'overdue')),
   -- First day of the next unbilled cycle. NULL until billing starts.
   next_billing_date date,
+  -- The last next_due_date for which a reminder was sent.
+  reminded_due_date date,
   CHECK ((balance_cents > 0) = (next_due_date IS NOT NULL))
 );
+
+CREATE INDEX accounts_billing_index ON accounts (next_billing_date, client_id)
+  WHERE next_billing_date IS NOT NULL;
+-- An overdue account concerns the billing job only when its balance is below the minimum payment.
+CREATE INDEX accounts_due_index ON accounts (next_due_date, client_id)
+  WHERE next_due_date IS NOT NULL AND (compliance = 'good' OR balance_cents < 100);
 
 CREATE TABLE ledger_entries (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -62,6 +70,15 @@ CREATE TABLE autopay (
   next_run_date date,
   consent_text text,
   consented_at timestamptz(3),
+  -- Both flags describe the run on next_run_date, and are cleared when that date changes.
+  is_card_checked boolean NOT NULL DEFAULT false,
+  is_run_announced boolean NOT NULL DEFAULT false,
   CHECK (enabled = (method_id IS NOT NULL)),
   CHECK (enabled = (next_run_date IS NOT NULL))
 );
+
+CREATE INDEX autopay_run_index ON autopay (next_run_date, client_id) WHERE enabled;
+CREATE INDEX autopay_card_check_index ON autopay (next_run_date, client_id)
+  WHERE enabled AND NOT is_card_checked;
+CREATE INDEX autopay_announcement_index ON autopay (next_run_date, client_id)
+  WHERE enabled AND NOT is_run_announced;

@@ -4,6 +4,7 @@ import { DEEP_LINKS } from '../notifications/deepLinks.js';
 import { createNotification } from '../notifications/notifications.service.js';
 import { getProgramSettings } from '../programSettings/programSettings.service.js';
 import {
+  findAccount,
   findAccountForUpdate,
   updateAccountBalance,
   updateCompliance,
@@ -18,6 +19,12 @@ import {
 
 // Longer than any month, so that an autopay run precedes the due date.
 const DEFAULT_DAYS_UNTIL_DUE = 35;
+
+export async function getAccount(database, clientId) {
+  const account = await findAccount(database, clientId);
+  if (!account) throw new NotFoundError(`clientId=${clientId} does not exist`);
+  return account;
+}
 
 /** The first statement of every transaction that changes a client's money, cards or appointments. */
 export async function lockAccount(transaction, clientId) {

@@ -27,3 +27,13 @@ export async function deleteUnsettledDebit(transaction, ledgerEntryId) {
     ledgerEntryId,
   ]);
 }
+
+/** The unpaid amount that is due on or before `lastDueDate`. */
+export async function sumUnsettledCents(database, clientId, lastDueDate) {
+  const { totalCents } = await database.queryRow(
+    `SELECT coalesce(sum(unsettled_cents), 0) AS total_cents FROM unsettled_debits
+     WHERE client_id = $1 AND due_date <= $2`,
+    [clientId, lastDueDate],
+  );
+  return totalCents;
+}
