@@ -17,3 +17,13 @@ CREATE TABLE appointments (
 
 CREATE INDEX appointments_client_index ON appointments (client_id, sequence_number DESC);
 CREATE INDEX appointments_slot_index ON appointments (slot_id);
+CREATE INDEX appointments_check_in_index ON appointments (check_in_code, checked_in_at)
+  WHERE check_in_code IS NOT NULL;
+
+-- An opt-out belongs to the number, so it outlives any account that uses the number.
+CREATE TABLE sms_opt_outs (
+  phone text PRIMARY KEY,
+  created_at timestamptz(3) NOT NULL
+);
+
+CREATE INDEX clients_sms_reply_index ON clients (phone);
