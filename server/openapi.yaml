@@ -80,6 +80,121 @@ components:
         - nextDueDate
         - compliance
         - nextBillingDate
+    Appointment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+          format: uuid
+        slotId:
+          type: string
+          format: uuid
+        service:
+          type: string
+          enum:
+            - installation
+            - repair
+            - removal
+        status:
+          type: string
+          enum:
+            - booked
+            - checked_in
+            - completed
+            - cancelled
+            - no_show
+        startsAt:
+          type: string
+          format: date-time
+        endsAt:
+          type: string
+          format: date-time
+        changeDeadlineAt:
+          type: string
+          format: date-time
+        checkInOpensAt:
+          type: string
+          format: date-time
+        timeZoneLabel:
+          type: string
+        checkInCode:
+          type:
+            - string
+            - "null"
+          pattern: ^\d{6}$
+        checkedInAt:
+          type:
+            - string
+            - "null"
+          format: date-time
+        reminderChannels:
+          type: array
+          items:
+            type: string
+            enum:
+              - email
+          maxItems: 3
+        reminderLeads:
+          type: array
+          items:
+            type: number
+            enum:
+              - 1440
+          maxItems: 2
+          description: Minutes before the start.
+        reminderPhone:
+          type:
+            - string
+            - "null"
+          description: The client's number, which a prospect has only after submission.
+        isSmsStopped:
+          type: boolean
+          description: Whether reminderPhone has replied STOP.
+        centre:
+          type: object
+          properties:
+            id:
+              type: string
+              format: uuid
+            name:
+              type: string
+            phone:
+              type: string
+            addressText:
+              type: string
+            lat:
+              type: number
+            lng:
+              type: number
+          required:
+            - id
+            - name
+            - phone
+            - addressText
+            - lat
+            - lng
+      required:
+        - id
+        - clientId
+        - slotId
+        - service
+        - status
+        - startsAt
+        - endsAt
+        - changeDeadlineAt
+        - checkInOpensAt
+        - timeZoneLabel
+        - checkInCode
+        - checkedInAt
+        - reminderChannels
+        - reminderLeads
+        - reminderPhone
+        - isSmsStopped
+        - centre
+      description: Every instant has the centre's UTC offset.
     AuditRecord:
       type: object
       properties:
@@ -853,6 +968,141 @@ components:
         - timeZoneLabel
         - capacity
         - booked
+    StaffAppointment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+          format: uuid
+        slotId:
+          type: string
+          format: uuid
+        service:
+          type: string
+          enum:
+            - installation
+            - repair
+            - removal
+        status:
+          type: string
+          enum:
+            - booked
+            - checked_in
+            - completed
+            - cancelled
+            - no_show
+        startsAt:
+          type: string
+          format: date-time
+        endsAt:
+          type: string
+          format: date-time
+        changeDeadlineAt:
+          type: string
+          format: date-time
+        checkInOpensAt:
+          type: string
+          format: date-time
+        timeZoneLabel:
+          type: string
+        checkInCode:
+          type:
+            - string
+            - "null"
+          pattern: ^\d{6}$
+        checkedInAt:
+          type:
+            - string
+            - "null"
+          format: date-time
+        reminderChannels:
+          type: array
+          items:
+            type: string
+            enum:
+              - email
+          maxItems: 3
+        reminderLeads:
+          type: array
+          items:
+            type: number
+            enum:
+              - 1440
+          maxItems: 2
+          description: Minutes before the start.
+        reminderPhone:
+          type:
+            - string
+            - "null"
+          description: The client's number, which a prospect has only after submission.
+        isSmsStopped:
+          type: boolean
+          description: Whether reminderPhone has replied STOP.
+        centre:
+          type: object
+          properties:
+            id:
+              type: string
+              format: uuid
+            name:
+              type: string
+            phone:
+              type: string
+            addressText:
+              type: string
+            lat:
+              type: number
+            lng:
+              type: number
+          required:
+            - id
+            - name
+            - phone
+            - addressText
+            - lat
+            - lng
+        client:
+          type: object
+          properties:
+            state:
+              $ref: "#/components/schemas/ClientState"
+            firstName:
+              type:
+                - string
+                - "null"
+            lastName:
+              type:
+                - string
+                - "null"
+            email:
+              type: string
+          required:
+            - state
+            - firstName
+            - lastName
+            - email
+      required:
+        - id
+        - clientId
+        - slotId
+        - service
+        - status
+        - startsAt
+        - endsAt
+        - changeDeadlineAt
+        - checkInOpensAt
+        - timeZoneLabel
+        - checkInCode
+        - checkedInAt
+        - reminderChannels
+        - reminderLeads
+        - reminderPhone
+        - isSmsStopped
+        - centre
+        - client
   parameters: {}
 paths:
   /home:
@@ -2094,6 +2344,675 @@ paths:
             application/problem+json:
               schema:
                 $ref: "#/components/schemas/Problem"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /appointments:
+    get:
+      operationId: listAppointments
+      summary: List appointments, most recently booked first
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      parameters:
+        - schema:
+            type: string
+            pattern: ^\d{1,15}$
+          required: false
+          name: cursor
+          in: query
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 100
+            default: 30
+          required: false
+          name: limit
+          in: query
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Appointment"
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+    post:
+      operationId: bookAppointment
+      summary: Book a slot
+      description: Repeating a booking returns the same appointment.
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                slotId:
+                  type: string
+                  format: uuid
+                service:
+                  type: string
+                  enum:
+                    - installation
+                    - repair
+                    - removal
+                  default: installation
+                  description: Repair and removal need an installed or suspended client.
+              required:
+                - slotId
+      responses:
+        "201":
+          description: Created
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Appointment"
+        "403":
+          description: STATE_NOT_ALLOWED, unless the client is prospect, enrolled_pending,
+            installed, suspended
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        "409":
+          description: SLOT_FULL, SLOT_UNAVAILABLE, SERVICE_NOT_OFFERED, APPOINTMENT_EXISTS
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /appointments/{id}:
+    get:
+      operationId: getAppointment
+      summary: Read an appointment
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Appointment"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /appointments/{id}/reschedule:
+    post:
+      operationId: rescheduleAppointment
+      summary: Move an appointment to another slot, before changeDeadlineAt
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                slotId:
+                  type: string
+                  format: uuid
+              required:
+                - slotId
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Appointment"
+        "403":
+          description: STATE_NOT_ALLOWED, unless the client is prospect, enrolled_pending,
+            installed, suspended
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        "409":
+          description: SLOT_FULL, SLOT_UNAVAILABLE, SERVICE_NOT_OFFERED, CHANGES_CLOSED,
+            APPOINTMENT_STATUS_CONFLICT
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /appointments/{id}/cancel:
+    post:
+      operationId: cancelAppointment
+      summary: Cancel an appointment, before changeDeadlineAt
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Appointment"
+        "403":
+          description: STATE_NOT_ALLOWED, unless the client is prospect, enrolled_pending,
+            installed, suspended
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        "409":
+          description: CHANGES_CLOSED, APPOINTMENT_STATUS_CONFLICT
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /appointments/{id}/check-in:
+    post:
+      operationId: checkInAppointment
+      summary: Check in, from checkInOpensAt until endsAt
+      description: Checking in again returns the same code.
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Appointment"
+        "403":
+          description: STATE_NOT_ALLOWED, unless the client is prospect, enrolled_pending,
+            installed, suspended
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        "409":
+          description: CHECK_IN_NOT_OPEN, CHECK_IN_CLOSED, APPOINTMENT_STATUS_CONFLICT
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /appointments/{id}/reminders:
+    put:
+      operationId: saveReminderSettings
+      summary: Choose the reminder channels and lead times
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                reminderChannels:
+                  type: array
+                  items:
+                    type: string
+                    enum:
+                      - email
+                  maxItems: 3
+                reminderLeads:
+                  type: array
+                  items:
+                    type: number
+                    enum:
+                      - 1440
+                  maxItems: 2
+                  description: Minutes before the start.
+              required:
+                - reminderChannels
+                - reminderLeads
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Appointment"
+        "403":
+          description: STATE_NOT_ALLOWED, unless the client is prospect, enrolled_pending,
+            installed, suspended
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        "409":
+          description: APPOINTMENT_STATUS_CONFLICT
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        "422":
+          description: REMINDER_CHANNEL_UNAVAILABLE
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /staff/centres/{id}/appointments:
+    get:
+      operationId: listCentreAppointments
+      summary: List a centre's appointments for a day in its time zone, in start order
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+        - schema:
+            type: string
+            format: date
+          required: true
+          name: date
+          in: query
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/StaffAppointment"
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /staff/check-ins/{code}:
+    get:
+      operationId: getAppointmentByCheckInCode
+      summary: Look an appointment up by a check-in code of the last 24 hours
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      parameters:
+        - schema:
+            type: string
+            pattern: ^\d{6}$
+          required: true
+          name: code
+          in: path
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StaffAppointment"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /staff/clients/{id}/appointments:
+    get:
+      operationId: listClientAppointments
+      summary: List a client's appointments, most recently booked first
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+        - schema:
+            type: string
+            pattern: ^\d{1,15}$
+          required: false
+          name: cursor
+          in: query
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 100
+            default: 30
+          required: false
+          name: limit
+          in: query
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/StaffAppointment"
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+    post:
+      operationId: bookClientAppointment
+      summary: Book a slot for a client
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                slotId:
+                  type: string
+                  format: uuid
+                service:
+                  type: string
+                  enum:
+                    - installation
+                    - repair
+                    - removal
+                  default: installation
+                  description: Repair and removal need an installed or suspended client.
+              required:
+                - slotId
+      responses:
+        "201":
+          description: Created
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StaffAppointment"
+        "403":
+          description: STATE_NOT_ALLOWED
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        "409":
+          description: SLOT_FULL, SLOT_UNAVAILABLE, SERVICE_NOT_OFFERED, APPOINTMENT_EXISTS
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /staff/appointments/{id}/cancel:
+    post:
+      operationId: cancelClientAppointment
+      summary: Cancel an appointment, even after changeDeadlineAt
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StaffAppointment"
+        "409":
+          description: APPOINTMENT_STATUS_CONFLICT
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /staff/appointments/{id}/complete:
+    post:
+      operationId: completeAppointment
+      summary: Mark an appointment completed
+      description: It changes no device. To activate one, use complete-installation.
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StaffAppointment"
+        "409":
+          description: APPOINTMENT_STATUS_CONFLICT
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /staff/appointments/{id}/no-show:
+    post:
+      operationId: recordNoShow
+      summary: Mark an appointment that has started as a no-show
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StaffAppointment"
+        "409":
+          description: APPOINTMENT_STATUS_CONFLICT, APPOINTMENT_NOT_STARTED
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /webhooks/kannel:
+    get:
+      operationId: receiveSmsReply
+      summary: Receive a reply to a text, such as STOP or START
+      description: The get-url of Kannel's default sms-service.
+      tags:
+        - Public
+      security: []
+      parameters:
+        - schema:
+            type: string
+            minLength: 1
+            maxLength: 500
+            description: KANNEL_CALLBACK_SECRET
+          required: true
+          description: KANNEL_CALLBACK_SECRET
+          name: secret
+          in: query
+        - schema:
+            type: string
+            pattern: ^\+?\d{7,15}$
+          required: true
+          name: from
+          in: query
+        - schema:
+            type: string
+            minLength: 0
+            maxLength: 2000
+          required: true
+          name: text
+          in: query
+      responses:
+        "200":
+          description: OK
         default:
           description: A common error
           content:
