@@ -754,6 +754,177 @@ components:
         - dueDate
         - paymentId
         - createdAt
+    Payment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+          format: uuid
+        amountCents:
+          type: integer
+        purpose:
+          $ref: "#/components/schemas/PaymentPurpose"
+        methodId:
+          type: string
+          format: uuid
+        card:
+          type: object
+          properties:
+            brand:
+              type: string
+            last4:
+              type: string
+          required:
+            - brand
+            - last4
+        isAutopay:
+          type: boolean
+        status:
+          type: string
+          enum:
+            - pending
+            - succeeded
+            - failed
+            - refunded
+        failureCode:
+          type:
+            - string
+            - "null"
+          enum:
+            - CARD_DECLINED
+            - INSUFFICIENT_FUNDS
+            - CARD_EXPIRED
+            - INCORRECT_CARD_DETAILS
+            - AUTHENTICATION_REQUIRED
+            - PROCESSING_ERROR
+            - NOT_CONFIRMED
+            - null
+          description: "`NOT_CONFIRMED` means that the processor never reported a result."
+        processorRef:
+          type:
+            - string
+            - "null"
+        receiptNo:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+      required:
+        - id
+        - clientId
+        - amountCents
+        - purpose
+        - methodId
+        - card
+        - isAutopay
+        - status
+        - failureCode
+        - processorRef
+        - receiptNo
+        - createdAt
+    PaymentDetails:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+          format: uuid
+        amountCents:
+          type: integer
+        purpose:
+          $ref: "#/components/schemas/PaymentPurpose"
+        methodId:
+          type: string
+          format: uuid
+        card:
+          type: object
+          properties:
+            brand:
+              type: string
+            last4:
+              type: string
+          required:
+            - brand
+            - last4
+        isAutopay:
+          type: boolean
+        status:
+          type: string
+          enum:
+            - pending
+            - succeeded
+            - failed
+            - refunded
+        failureCode:
+          type:
+            - string
+            - "null"
+          enum:
+            - CARD_DECLINED
+            - INSUFFICIENT_FUNDS
+            - CARD_EXPIRED
+            - INCORRECT_CARD_DETAILS
+            - AUTHENTICATION_REQUIRED
+            - PROCESSING_ERROR
+            - NOT_CONFIRMED
+            - null
+          description: "`NOT_CONFIRMED` means that the processor never reported a result."
+        processorRef:
+          type:
+            - string
+            - "null"
+        receiptNo:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        balanceAfterCents:
+          type:
+            - integer
+            - "null"
+          description: Null unless the payment reduced the balance.
+        refundStatus:
+          type:
+            - string
+            - "null"
+          enum:
+            - pending
+            - succeeded
+            - failed
+            - null
+        refundReason:
+          type:
+            - string
+            - "null"
+          enum:
+            - staff_request
+            - device_not_active
+            - late_success
+            - null
+        unlockCode:
+          $ref: "#/components/schemas/UnlockCode"
+      required:
+        - id
+        - clientId
+        - amountCents
+        - purpose
+        - methodId
+        - card
+        - isAutopay
+        - status
+        - failureCode
+        - processorRef
+        - receiptNo
+        - createdAt
+        - balanceAfterCents
+        - refundStatus
+        - refundReason
+        - unlockCode
     PaymentMethod:
       type: object
       properties:
@@ -787,6 +958,12 @@ components:
         - isDefault
         - isExpired
         - isUsedByAutopay
+    PaymentPurpose:
+      type: string
+      enum:
+        - balance
+        - unlock
+        - enrolment
     Problem:
       type: object
       properties:
@@ -924,6 +1101,49 @@ components:
         - unlockFeeCents
         - reminderChannels
         - limits
+    Refund:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        paymentId:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+          format: uuid
+        amountCents:
+          type: integer
+        reason:
+          type: string
+          enum:
+            - staff_request
+            - device_not_active
+            - late_success
+        status:
+          type: string
+          enum:
+            - pending
+            - succeeded
+            - failed
+        createdAt:
+          type: string
+          format: date-time
+        settledAt:
+          type:
+            - string
+            - "null"
+          format: date-time
+      required:
+        - id
+        - paymentId
+        - clientId
+        - amountCents
+        - reason
+        - status
+        - createdAt
+        - settledAt
     Session:
       type: object
       properties:
@@ -1103,6 +1323,108 @@ components:
         - isSmsStopped
         - centre
         - client
+    UnlockCode:
+      type:
+        - object
+        - "null"
+      properties:
+        id:
+          type: string
+          format: uuid
+        deviceId:
+          type: string
+          format: uuid
+        deviceSerial:
+          type: string
+        code:
+          type: string
+        issuedAt:
+          type: string
+          format: date-time
+        expiresAt:
+          type: string
+          format: date-time
+        paymentId:
+          type: string
+          format: uuid
+        amountCents:
+          type: integer
+        isRefunded:
+          type: boolean
+        vehicle:
+          type: object
+          properties:
+            year:
+              type: integer
+            make:
+              type: string
+            model:
+              type: string
+            plate:
+              type: string
+          required:
+            - year
+            - make
+            - model
+            - plate
+      required:
+        - id
+        - deviceId
+        - deviceSerial
+        - code
+        - issuedAt
+        - expiresAt
+        - paymentId
+        - amountCents
+        - isRefunded
+        - vehicle
+    UnlockCodeFeed:
+      type: object
+      properties:
+        items:
+          type: array
+          items:
+            type: object
+            properties:
+              id:
+                type: string
+                format: uuid
+              deviceId:
+                type: string
+                format: uuid
+              deviceSerial:
+                type: string
+              code:
+                type: string
+              issuedAt:
+                type: string
+                format: date-time
+              expiresAt:
+                type: string
+                format: date-time
+            required:
+              - id
+              - deviceId
+              - deviceSerial
+              - code
+              - issuedAt
+              - expiresAt
+        nextCursor:
+          type: string
+          description: The `cursor` for the next poll. Never null.
+      required:
+        - items
+        - nextCursor
+    UnlockPurchase:
+      type: object
+      properties:
+        payment:
+          $ref: "#/components/schemas/PaymentDetails"
+        unlockCode:
+          $ref: "#/components/schemas/UnlockCode"
+      required:
+        - payment
+        - unlockCode
   parameters: {}
 paths:
   /home:
@@ -1120,6 +1442,275 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Home"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /payments:
+    post:
+      operationId: createPayment
+      summary: Pay toward the balance
+      description: "A decline is a payment with `status: failed`. Poll a `pending`
+        payment until it settles. Repeating a request with the same
+        `Idempotency-Key` returns the first payment. `PAYMENT_PENDING` carries
+        the `paymentId` that blocks the request."
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[\w-]{8,64}$
+          required: true
+          name: idempotency-key
+          in: header
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                amountCents:
+                  type: integer
+                  minimum: 0
+                  maximum: 10000000
+                methodId:
+                  type: string
+                  format: uuid
+              required:
+                - amountCents
+                - methodId
+      responses:
+        "201":
+          description: Created
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PaymentDetails"
+        "403":
+          description: STATE_NOT_ALLOWED, unless the client is enrolled_pending,
+            installed, suspended, closed
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        "404":
+          description: NOT_FOUND
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        "409":
+          description: PAYMENT_PENDING, IDEMPOTENCY_KEY_REUSED
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        "422":
+          description: AMOUNT_BELOW_MINIMUM, AMOUNT_EXCEEDS_BALANCE, CARD_EXPIRED
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+    get:
+      operationId: listPayments
+      summary: List payments, newest first
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      parameters:
+        - schema:
+            type: string
+            pattern: ^\d{1,15}$
+          required: false
+          name: cursor
+          in: query
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 100
+            default: 30
+          required: false
+          name: limit
+          in: query
+        - schema:
+            $ref: "#/components/schemas/PaymentPurpose"
+          required: false
+          name: purpose
+          in: query
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Payment"
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /payments/{id}:
+    get:
+      operationId: getPayment
+      summary: Read a payment, with its refund and unlock code
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PaymentDetails"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /staff/payments/unresolved:
+    get:
+      operationId: listUnresolvedPayments
+      summary: List pending payments, oldest first
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      parameters:
+        - schema:
+            type: string
+            pattern: ^\d{1,15}$
+          required: false
+          name: cursor
+          in: query
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 100
+            default: 30
+          required: false
+          name: limit
+          in: query
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Payment"
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /staff/payments/{id}/fail:
+    post:
+      operationId: failPayment
+      summary: Fail a payment that has been pending for at least 15 minutes
+      description: The client can then pay again. The payment is rechecked for 7 days,
+        and a late success is refunded. Safe to repeat.
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PaymentDetails"
+        "409":
+          description: PAYMENT_TOO_RECENT, PAYMENT_NOT_PENDING
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /webhooks/payments:
+    post:
+      operationId: receivePaymentWebhook
+      summary: Receive a signed event from the payment processor
+      description: An event for an unknown payment or refund is acknowledged and ignored.
+      tags:
+        - Public
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties: {}
+              additionalProperties: {}
+      responses:
+        "204":
+          description: No Content
+        "401":
+          description: UNAUTHORIZED
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
         default:
           description: A common error
           content:
@@ -1792,6 +2383,256 @@ paths:
             application/problem+json:
               schema:
                 $ref: "#/components/schemas/Problem"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /staff/payments/{id}/refund:
+    post:
+      operationId: refundPayment
+      summary: Refund a payment in full
+      description: On success, a balance or enrolment amount returns to the balance,
+        and an unlock code expires. Repeating the request returns the same
+        refund, or retries a failed one.
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "201":
+          description: Created
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Refund"
+        "409":
+          description: PAYMENT_NOT_REFUNDABLE
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /staff/refunds/unresolved:
+    get:
+      operationId: listUnresolvedRefunds
+      summary: List pending and failed refunds, oldest first
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      parameters:
+        - schema:
+            type: string
+            pattern: ^\d{1,15}$
+          required: false
+          name: cursor
+          in: query
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 100
+            default: 30
+          required: false
+          name: limit
+          in: query
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Refund"
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /unlock-codes:
+    post:
+      operationId: buyUnlockCode
+      summary: Buy an unlock code for an active device
+      description: For an `installed` or `suspended` client. Idempotency and pending
+        payments work as for `POST /payments`. `unlockCode` is null until the
+        payment succeeds, and `GET /payments/{id}` then returns it.
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[\w-]{8,64}$
+          required: true
+          name: idempotency-key
+          in: header
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                deviceId:
+                  type: string
+                  format: uuid
+                methodId:
+                  type: string
+                  format: uuid
+                expectedFeeCents:
+                  type: integer
+                  minimum: 0
+                  maximum: 10000000
+                  description: The fee that the client was shown.
+              required:
+                - deviceId
+                - methodId
+                - expectedFeeCents
+      responses:
+        "201":
+          description: Created
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/UnlockPurchase"
+        "403":
+          description: STATE_NOT_ALLOWED
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        "404":
+          description: NOT_FOUND
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        "409":
+          description: PAYMENT_PENDING, IDEMPOTENCY_KEY_REUSED, UNLOCK_NOT_OFFERED,
+            UNLOCK_FEE_CHANGED, DEVICE_NOT_ACTIVE
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        "422":
+          description: CARD_EXPIRED
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+    get:
+      operationId: listUnlockCodes
+      summary: List unlock codes, newest first
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      parameters:
+        - schema:
+            type: string
+            pattern: ^\d{1,15}$
+          required: false
+          name: cursor
+          in: query
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 100
+            default: 30
+          required: false
+          name: limit
+          in: query
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/UnlockCode"
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /staff/unlock-codes:
+    get:
+      operationId: readUnlockCodeFeed
+      summary: Poll the feed of unlock codes with their device serials
+      description: Entries are in commit order. Store `nextCursor` and send it as
+        `cursor`; an empty page means that there is nothing newer. A code that a
+        refund expired appears again with its new `expiresAt`, so upsert by
+        `id`.
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      parameters:
+        - schema:
+            type: string
+            pattern: ^\d{1,15}$
+          required: false
+          name: cursor
+          in: query
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 100
+            default: 30
+          required: false
+          name: limit
+          in: query
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/UnlockCodeFeed"
         default:
           description: A common error
           content:

@@ -36,6 +36,8 @@ CREATE TABLE payments (
   idempotency_key text NOT NULL,
   created_at timestamptz(3) NOT NULL,
   settled_at timestamptz(3),
+  -- Set on a payment that failed without the processor's confirmation.
+  recheck_until timestamptz(3),
   UNIQUE (client_id, idempotency_key),
   CHECK ((purpose = 'unlock') = (device_id IS NOT NULL))
 );
@@ -44,10 +46,26 @@ CREATE INDEX payments_history_index ON payments (client_id, sequence_number DESC
 -- Balance and enrolment payments both draw on the balance, so they share one pending entry.
 CREATE UNIQUE INDEX payments_pending_index ON payments (client_id, (purpose = 'unlock'))
   WHERE status = 'pending';
+CREATE INDEX payments_reconciliation_index ON payments (sequence_number) WHERE status = 'pending';
+CREATE INDEX payments_recheck_index ON payments (sequence_number) WHERE recheck_until IS NOT NULL;
+
+CREATE TABLE refunds (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  sequence_number bigint GENERATED ALWAYS AS IDENTITY,
+  payment_id uuid NOT NULL UNIQUE REFERENCES payments,
+  reason text NOT NULL CHECK (reason IN ('staff_request', 'device_not_active', 'late_success')),
+  status text NOT NULL CHECK (status IN ('pending', 'succeeded', 'failed')),
+  created_at timestamptz(3) NOT NULL,
+  settled_at timestamptz(3)
+);
+
+CREATE INDEX refunds_unresolved_index ON refunds (sequence_number) WHERE status <> 'succeeded';
 
 CREATE TABLE unlock_codes (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-  sequence_number bigint GENERATED ALWAYS AS IDENTITY UNIQUE,
+  sequence_number bigint GENERATED ALWAYS AS IDENTITY,
+  -- The order of the staff feed. A change to the row assigns it a new value.
+  feed_position bigint GENERATED ALWAYS AS IDENTITY UNIQUE,
   client_id uuid NOT NULL REFERENCES clients,
   device_id uuid NOT NULL REFERENCES devices,
   payment_id uuid NOT NULL UNIQUE REFERENCES payments,

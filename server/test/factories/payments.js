@@ -1,7 +1,21 @@
 import { randomUUID } from 'node:crypto';
+import { TEST_CARDS } from '../../dev/gateways/testCards.js';
 import { addDuration } from '../../src/utils/dates.js';
 import { generateDigits } from '../../src/utils/tokens.js';
+import { createClient } from './clients.js';
+import { createDevice } from './devices.js';
 import { createRow } from './factoryContext.js';
+import { createPaymentMethod } from './paymentMethods.js';
+
+/** A client who owes 5000 cents, with a saved `method` from TEST_CARDS and an active `device`. */
+export async function createPayer({ card = TEST_CARDS.success, ...overrides } = {}) {
+  const client = await createClient({ balanceCents: 5000, ...overrides });
+  return {
+    ...client,
+    method: await createPaymentMethod(client, { number: card.number }),
+    device: await createDevice(client),
+  };
+}
 
 /** Inserts only the payment row: no charge at the processor and no ledger entry. */
 export function createPayment(method, overrides = {}) {

@@ -1,1 +1,61 @@
-export const paymentsRoutes = [];
+import { createPage, createPageSchema, newestFirstQuerySchema } from '../../db/pagination.js';
+import { idempotencyHeadersSchema, idParamsSchema } from '../../http/schemas.js';
+import { PAYMENT_STATES } from '../clients/clients.schemas.js';
+import { listPayments } from './payments.repository.js';
+import {
+  paymentDetailsSchema,
+  paymentInputSchema,
+  paymentPurposeSchema,
+  paymentSchema,
+} from './payments.schemas.js';
+import { getPaymentDetails, payBalance } from './payments.service.js';
+import { paymentsStaffRoutes } from './payments.staff.routes.js';
+import { paymentWebhookRoutes } from './paymentWebhook.routes.js';
+
+export const paymentsRoutes = [
+  {
+    method: 'post',
+    path: '/payments',
+    operationId: 'createPayment',
+    summary: 'Pay toward the balance',
+    description:
+      'A decline is a payment with `status: failed`. Poll a `pending` payment until it settles. Repeating a request with the same `Idempotency-Key` returns the first payment. `PAYMENT_PENDING` carries the `paymentId` that blocks the request.',
+    access: 'client',
+    allowedStates: PAYMENT_STATES,
+    headers: idempotencyHeadersSchema,
+    body: paymentInputSchema,
+    status: 201,
+    response: paymentDetailsSchema,
+    errors: {
+      404: ['NOT_FOUND'],
+      409: ['PAYMENT_PENDING', 'IDEMPOTENCY_KEY_REUSED'],
+      422: ['AMOUNT_BELOW_MINIMUM', 'AMOUNT_EXCEEDS_BALANCE', 'CARD_EXPIRED'],
+    },
+    handler: ({ client, headers, body }, dependencies) =>
+      payBalance(dependencies, client.id, { ...body, idempotencyKey: headers['idempotency-key'] }),
+  },
+  {
+    method: 'get',
+    path: '/payments',
+    operationId: 'listPayments',
+    summary: 'List payments, newest first',
+    access: 'client',
+    query: newestFirstQuerySchema.extend({ purpose: paymentPurposeSchema.optional() }),
+    response: createPageSchema(paymentSchema),
+    handler: async ({ client, query }, { database }) =>
+      createPage(await listPayments(database, client.id, query), query.limit),
+  },
+  {
+    method: 'get',
+    path: '/payments/:id',
+    operationId: 'getPayment',
+    summary: 'Read a payment, with its refund and unlock code',
+    access: 'client',
+    params: idParamsSchema,
+    response: paymentDetailsSchema,
+    handler: ({ client, params }, { database }) =>
+      getPaymentDetails(database, client.id, params.id),
+  },
+  ...paymentsStaffRoutes,
+  ...paymentWebhookRoutes,
+];

@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { PROCESSOR_FAILURE_CODES } from '../../gateways/paymentProcessor.js';
+import { amountCentsSchema, idSchema, instantSchema } from '../../http/schemas.js';
+import { refundSchema } from '../refunds/refunds.schemas.js';
+import { unlockCodeSchema } from '../unlockCodes/unlockCodes.schemas.js';
+
+export const paymentPurposeSchema = z
+  .enum(['balance', 'unlock', 'enrolment'])
+  .meta({ id: 'PaymentPurpose' });
+
+export const paymentInputSchema = z.object({ amountCents: amountCentsSchema, methodId: idSchema });
+
+export const paymentSchema = z
+  .object({
+    id: idSchema,
+    clientId: idSchema,
+    amountCents: z.int(),
+    purpose: paymentPurposeSchema,
+    methodId: idSchema,
+    card: z.object({ brand: z.string(), last4: z.string() }),
+    isAutopay: z.boolean(),
+    status: z.enum(['pending', 'succeeded', 'failed', 'refunded']),
+    failureCode: z
+      .enum([...PROCESSOR_FAILURE_CODES, 'NOT_CONFIRMED'])
+      .nullable()
+      .meta({ description: '`NOT_CONFIRMED` means that the processor never reported a result.' }),
+    processorRef: z.string().nullable(),
+    receiptNo: z.string(),
+    createdAt: instantSchema,
+  })
+  .meta({ id: 'Payment' });
+
+export const paymentDetailsSchema = z
+  .object({
+    ...paymentSchema.shape,
+    balanceAfterCents: z
+      .int()
+      .nullable()
+      .meta({ description: 'Null unless the payment reduced the balance.' }),
+    refundStatus: refundSchema.shape.status.nullable(),
+    refundReason: refundSchema.shape.reason.nullable(),
+    unlockCode: unlockCodeSchema.nullable(),
+  })
+  .meta({ id: 'PaymentDetails' });
