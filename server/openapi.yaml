@@ -499,6 +499,43 @@ components:
       required:
         - opens
         - closes
+    Device:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        vehicleId:
+          type: string
+          format: uuid
+        serial:
+          type: string
+        status:
+          type: string
+          enum:
+            - pending
+            - active
+            - removed
+        installedAt:
+          type:
+            - string
+            - "null"
+          format: date-time
+        removedAt:
+          type:
+            - string
+            - "null"
+          format: date-time
+        vehicle:
+          $ref: "#/components/schemas/Vehicle"
+      required:
+        - id
+        - vehicleId
+        - serial
+        - status
+        - installedAt
+        - removedAt
+        - vehicle
     Home:
       type: object
       properties:
@@ -1425,6 +1462,166 @@ components:
       required:
         - payment
         - unlockCode
+    Vehicle:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        make:
+          type: string
+        model:
+          type: string
+        year:
+          type: integer
+        plate:
+          type: string
+        vin:
+          type: string
+      required:
+        - id
+        - make
+        - model
+        - year
+        - plate
+        - vin
+    VehicleAwaitingDevice:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        make:
+          type: string
+        model:
+          type: string
+        year:
+          type: integer
+        plate:
+          type: string
+        vin:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        client:
+          type: object
+          properties:
+            id:
+              type: string
+              format: uuid
+            state:
+              $ref: "#/components/schemas/ClientState"
+            firstName:
+              type:
+                - string
+                - "null"
+            lastName:
+              type:
+                - string
+                - "null"
+          required:
+            - id
+            - state
+            - firstName
+            - lastName
+      required:
+        - id
+        - make
+        - model
+        - year
+        - plate
+        - vin
+        - createdAt
+        - client
+    VehicleInput:
+      type: object
+      properties:
+        make:
+          type: string
+          minLength: 1
+          maxLength: 40
+        model:
+          type: string
+          minLength: 1
+          maxLength: 60
+        year:
+          type: integer
+          minimum: 1981
+        plate:
+          type: string
+          minLength: 1
+          maxLength: 12
+        vin:
+          type: string
+          pattern: ^[A-HJ-NPR-Z0-9]{17}$
+          description: Lower case, spaces and hyphens are normalised before validation.
+      required:
+        - make
+        - model
+        - year
+        - plate
+        - vin
+    VehicleWithDevice:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        make:
+          type: string
+        model:
+          type: string
+        year:
+          type: integer
+        plate:
+          type: string
+        vin:
+          type: string
+        device:
+          type:
+            - object
+            - "null"
+          properties:
+            id:
+              type: string
+              format: uuid
+            vehicleId:
+              type: string
+              format: uuid
+            serial:
+              type: string
+            status:
+              type: string
+              enum:
+                - pending
+                - active
+                - removed
+            installedAt:
+              type:
+                - string
+                - "null"
+              format: date-time
+            removedAt:
+              type:
+                - string
+                - "null"
+              format: date-time
+          required:
+            - id
+            - vehicleId
+            - serial
+            - status
+            - installedAt
+            - removedAt
+      required:
+        - id
+        - make
+        - model
+        - year
+        - plate
+        - vin
+        - device
   parameters: {}
 paths:
   /home:
@@ -3854,6 +4051,301 @@ paths:
       responses:
         "200":
           description: OK
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /vehicles:
+    get:
+      operationId: listVehicles
+      summary: List the client's vehicles, each with its newest device
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/VehicleWithDevice"
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+    post:
+      operationId: addVehicle
+      summary: Add a vehicle that needs a device
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/VehicleInput"
+      responses:
+        "201":
+          description: Created
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/VehicleWithDevice"
+        "403":
+          description: STATE_NOT_ALLOWED, unless the client is enrolled_pending,
+            installed, suspended
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        "409":
+          description: VEHICLE_LIMIT_REACHED, VEHICLE_EXISTS
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /staff/vehicles/awaiting-device:
+    get:
+      operationId: listVehiclesAwaitingDevice
+      summary: List the vehicles of open accounts that never had a device installed,
+        newest first
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      parameters:
+        - schema:
+            type: string
+            pattern: ^\d{1,15}$
+          required: false
+          name: cursor
+          in: query
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 100
+            default: 30
+          required: false
+          name: limit
+          in: query
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/VehicleAwaitingDevice"
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /devices:
+    get:
+      operationId: listDevices
+      summary: List the client's devices in every status, oldest first
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Device"
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /staff/clients/{id}/devices:
+    post:
+      operationId: addDevice
+      summary: Assign a pending device to a client's vehicle
+      description: If the vehicle already has a pending device, its serial is replaced.
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                vehicleId:
+                  type: string
+                  format: uuid
+                serial:
+                  type: string
+                  minLength: 1
+                  maxLength: 40
+              required:
+                - vehicleId
+                - serial
+      responses:
+        "201":
+          description: Created
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Device"
+        "403":
+          description: STATE_NOT_ALLOWED
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        "409":
+          description: VEHICLE_HAS_DEVICE, SERIAL_IN_USE
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /staff/clients/{id}/devices/{deviceId}/activate:
+    post:
+      operationId: activateDevice
+      summary: Record the installation of a pending device
+      description: The first installation makes the client `installed` and starts billing.
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: deviceId
+          in: path
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Device"
+        "403":
+          description: STATE_NOT_ALLOWED
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        "409":
+          description: DEVICE_REMOVED
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /staff/clients/{id}/devices/{deviceId}/remove:
+    post:
+      operationId: removeDevice
+      summary: Record the removal of a device
+      description: Its monthly fee and unlock code sales stop. The client's state does
+        not change.
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: deviceId
+          in: path
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Device"
         default:
           description: A common error
           content:
