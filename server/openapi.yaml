@@ -1138,6 +1138,96 @@ components:
         - unlockFeeCents
         - reminderChannels
         - limits
+    ProgramTerm:
+      type: object
+      properties:
+        status:
+          type: string
+          enum:
+            - not_set
+            - upcoming
+            - running
+            - indefinite
+            - ended
+        startDate:
+          type:
+            - string
+            - "null"
+          format: date
+        endDate:
+          type:
+            - string
+            - "null"
+          format: date
+          description: The last day of the term. Null for an indefinite term.
+        totalDays:
+          type:
+            - integer
+            - "null"
+        daysServed:
+          type: integer
+        daysRemaining:
+          type:
+            - integer
+            - "null"
+        activeDeviceCount:
+          type: integer
+        removalDate:
+          type:
+            - string
+            - "null"
+          format: date
+          description: When the last device was removed. Null while one is active.
+        costs:
+          type: object
+          properties:
+            currency:
+              type: string
+            paidCents:
+              type: integer
+              description: Succeeded card payments of every purpose.
+            creditedCents:
+              type: integer
+              description: Staff credits, such as cash paid at a centre.
+            balanceCents:
+              type: integer
+            monthlyFeeCents:
+              type: integer
+            remainingCycleCount:
+              type:
+                - integer
+                - "null"
+            estimatedRemainingCents:
+              type:
+                - integer
+                - "null"
+              description: The balance, plus the monthly fee for each active device and
+                remaining cycle. Null without an end date, and before
+                installation.
+          required:
+            - currency
+            - paidCents
+            - creditedCents
+            - balanceCents
+            - monthlyFeeCents
+            - remainingCycleCount
+            - estimatedRemainingCents
+        changes:
+          type: array
+          items:
+            $ref: "#/components/schemas/TermChange"
+          description: Newest first.
+      required:
+        - status
+        - startDate
+        - endDate
+        - totalDays
+        - daysServed
+        - daysRemaining
+        - activeDeviceCount
+        - removalDate
+        - costs
+        - changes
     Refund:
       type: object
       properties:
@@ -1360,6 +1450,43 @@ components:
         - isSmsStopped
         - centre
         - client
+    TermChange:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          type: string
+          enum:
+            - set
+            - extended
+            - shortened
+            - corrected
+        summary:
+          type: string
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type:
+            - string
+            - "null"
+          format: date
+          description: The last day of the term. Null for an indefinite term.
+        reason:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+      required:
+        - id
+        - kind
+        - summary
+        - startDate
+        - endDate
+        - reason
+        - createdAt
     UnlockCode:
       type:
         - object
@@ -4346,6 +4473,82 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Device"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /program-term:
+    get:
+      operationId: getProgramTerm
+      summary: Get the client's term with its progress, costs and changes
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ProgramTerm"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /staff/clients/{id}/program-term:
+    put:
+      operationId: setProgramTerm
+      summary: Set or change a client's term
+      description: Each change is kept, and is sent to the client at once. Repeating
+        the current dates has no effect.
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                startDate:
+                  type: string
+                  format: date
+                endDate:
+                  type:
+                    - string
+                    - "null"
+                  format: date
+                  description: The last day of the term. Null for an indefinite term.
+                reason:
+                  type: string
+                  minLength: 1
+                  maxLength: 300
+                  description: Shown to the client.
+              required:
+                - startDate
+                - endDate
+                - reason
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ProgramTerm"
         default:
           description: A common error
           content:

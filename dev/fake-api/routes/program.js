@@ -1,6 +1,7 @@
-import { createId, createPage, getInstantFromNow } from '../fixtureValues.js';
+import { createId, createPage, getDateFromToday, getInstantFromNow } from '../fixtureValues.js';
 
 const DAYS_SERVED = 49;
+const DAYS_REMAINING = 131;
 
 const VEHICLE = {
   id: createId(10),
@@ -11,8 +12,44 @@ const VEHICLE = {
   vin: '2HGFC2F59MH541207',
 };
 
+function createProgramTerm() {
+  const dates = {
+    startDate: getDateFromToday(-DAYS_SERVED),
+    endDate: getDateFromToday(DAYS_REMAINING),
+  };
+  return {
+    ...dates,
+    status: 'running',
+    totalDays: DAYS_SERVED + DAYS_REMAINING,
+    daysServed: DAYS_SERVED,
+    daysRemaining: DAYS_REMAINING,
+    activeDeviceCount: 1,
+    removalDate: null,
+    costs: {
+      currency: 'USD',
+      paidCents: 20300,
+      creditedCents: 0,
+      balanceCents: 5000,
+      monthlyFeeCents: 8900,
+      remainingCycleCount: 4,
+      estimatedRemainingCents: 40600,
+    },
+    changes: [
+      {
+        ...dates,
+        id: createId(700),
+        kind: 'set',
+        summary: 'Term set to 6 months',
+        reason: 'As stated in the court order',
+        createdAt: getInstantFromNow(-DAYS_SERVED, 'day'),
+      },
+    ],
+  };
+}
+
 export function createFixtures() {
   return {
+    programTerm: createProgramTerm(),
     vehicles: [VEHICLE],
     devices: [
       {
@@ -34,6 +71,7 @@ function attachDevice(store, vehicle) {
 }
 
 export const routes = [
+  { method: 'get', path: '/program-term', handler: ({ store }) => store.programTerm },
   { method: 'get', path: '/devices', handler: ({ store }) => createPage(store.devices) },
   {
     method: 'get',
