@@ -1,0 +1,66 @@
+// Checks the output of `npm run export:phone`, and the permissions that the native projects declare.
+const assert = require('node:assert/strict');
+const { execFileSync } = require('node:child_process');
+const { readFileSync, statSync } = require('node:fs');
+const path = require('node:path');
+
+const OUTPUT_DIRECTORY = 'build/phone';
+const MAX_BUNDLE_BYTES = 7_000_000;
+
+const EXPECTED_IOS_PERMISSIONS = [
+  'NSCalendarsUsageDescription',
+  'NSCalendarsWriteOnlyAccessUsageDescription',
+  'NSCameraUsageDescription',
+  'NSLocationWhenInUseUsageDescription',
+  'NSPhotoLibraryUsageDescription',
+];
+const EXPECTED_ANDROID_PERMISSIONS = ['ACCESS_COARSE_LOCATION', 'INTERNET', 'VIBRATE'];
+
+function readJson(filePath) {
+  return JSON.parse(readFileSync(filePath, 'utf8'));
+}
+
+function checkBundle(platform) {
+  const { fileMetadata } = readJson(path.join(OUTPUT_DIRECTORY, 'metadata.json'));
+  const bundlePath = path.join(OUTPUT_DIRECTORY, fileMetadata[platform].bundle);
+  const sizeBytes = statSync(bundlePath).size;
+  const { sources } = readJson(`${bundlePath}.map`);
+
+  assert.equal(path.extname(bundlePath), '.hbc', `${platform} bundle is not Hermes bytecode`);
+  assert.ok(sources.includes('/services/nativeAdapters.js'), `${platform} has no native adapters`);
+  assert.deepEqual(
+    sources.filter((source) => /^\/(dev|test|e2e|server)\//.test(source)),
+    [],
+  );
+  assert.ok(sizeBytes <= MAX_BUNDLE_BYTES, `${platform} sizeBytes=${sizeBytes} exceeds the limit`);
+  console.log(`${platform}: ${(sizeBytes / 1e6).toFixed(2)} MB of Hermes bytecode, no dev code`);
+}
+
+function checkPermissions() {
+  const commandArguments = [
+    require.resolve('expo/bin/cli'),
+    'config',
+    '--type',
+    'introspect',
+    '--json',
+  ];
+  const config = JSON.parse(execFileSync(process.execPath, commandArguments));
+  const { ios, android } = config._internal.modResults;
+
+  const iosPermissions = Object.keys(ios.infoPlist).filter((key) =>
+    key.endsWith('UsageDescription'),
+  );
+  const androidPermissions = android.manifest.manifest['uses-permission']
+    .filter(({ $: attributes }) => attributes['tools:node'] !== 'remove')
+    .map(({ $: attributes }) => attributes['android:name'].replace('android.permission.', ''));
+
+  assert.deepEqual(
+    { ios: iosPermissions.sort(), android: androidPermissions.sort() },
+    { ios: EXPECTED_IOS_PERMISSIONS, android: EXPECTED_ANDROID_PERMISSIONS },
+  );
+  console.log('The app config declares only the expected permissions.');
+}
+
+checkBundle('ios');
+checkBundle('android');
+checkPermissions();
