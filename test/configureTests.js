@@ -1,11 +1,14 @@
-import { timeoutManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 // React Native's Animated then finishes at once, instead of updating state outside act().
 Object.defineProperty(Platform, 'isDisableAnimations', { value: true });
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// Replies arrive over real HTTP at any time, also between two steps of a test.
+notifyManager.setNotifyFunction((notifyObservers) => act(notifyObservers));
 
 // A query's retry or garbage collection timer must not keep the test process alive.
 timeoutManager.setTimeoutProvider({

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { INSTALLED_STATES } from '../../constants/clientStates';
 import { ROUTES } from '../../constants/routes';
-import { COLORS, SIZES } from '../../styles/tokens';
+import { COLORS, SPACING } from '../../styles/tokens';
 import { formatShortDate } from '../../utils/dates';
 import { formatCents } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
@@ -84,9 +84,9 @@ export default function BalanceHero({ home }) {
 }
 
 const styles = StyleSheet.create({
-  // The negative margins keep a full touch target on one line of text.
+  // The padding makes a full touch target, and the negative margins take it out of the layout.
   dueDate: {
-    minHeight: SIZES.touchTarget,
+    paddingVertical: SPACING.md,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 2,
