@@ -25,7 +25,12 @@ async function seedClient(database, login) {
   const createdAt = subtractDays((login.device?.installedDaysAgo ?? 0) + ENROLMENT_LEAD_DAYS);
   const client = await insertRow(database, 'clients', { ...login.client, createdAt });
   await insertAccount(database, client.id);
-  const vehicleValues = { ...login.vehicle, clientId: client.id, createdAt };
+  const vehicleValues = {
+    ...login.vehicle,
+    clientId: client.id,
+    isAwaitingDevice: !login.device,
+    createdAt,
+  };
   const vehicle = await insertRow(database, 'vehicles', vehicleValues);
   const device = login.device ? await seedDevice(database, vehicle, login.device) : null;
   return { ...client, vehicle, device };

@@ -7,6 +7,7 @@ import { newsJobs } from './news/news.jobs.js';
 import { notificationsJobs } from './notifications/notifications.jobs.js';
 import { paymentMethodsJobs } from './paymentMethods/paymentMethods.jobs.js';
 import { paymentsJobs } from './payments/payments.jobs.js';
+import { profileJobs } from './profile/profile.jobs.js';
 import { pushJobs } from './push/push.jobs.js';
 import { receiptsJobs } from './receipts/receipts.jobs.js';
 import { refundsJobs } from './refunds/refunds.jobs.js';
@@ -25,6 +26,7 @@ export const jobs = [
   ...billingJobs,
   ...documentsJobs,
   ...remindersJobs,
+  ...profileJobs,
   ...accountDeletionJobs,
   ...accountRecordsJobs,
 ];
