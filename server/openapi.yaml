@@ -72,6 +72,9 @@ components:
             - "null"
           format: date
           description: First day of the next billing cycle. Null before installation.
+        cycleFeeCents:
+          type: integer
+          description: The monthly fee for all active devices.
       required:
         - clientId
         - balanceCents
@@ -80,6 +83,7 @@ components:
         - nextDueDate
         - compliance
         - nextBillingDate
+        - cycleFeeCents
     Appointment:
       type: object
       properties:

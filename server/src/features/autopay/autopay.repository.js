@@ -53,16 +53,3 @@ export async function markRunAnnounced(transaction, clientId) {
     [clientId],
   );
 }
-
-/** The values from which the amount of a future run is estimated. */
-export function findEstimateInputs(database, clientId) {
-  return database.queryRow(
-    `SELECT balance_cents, next_billing_date,
-       monthly_fee_cents * (
-         SELECT count(*) FROM devices WHERE client_id = $1 AND status = 'active'
-       ) AS cycle_fee_cents
-     FROM accounts JOIN program_settings ON is_singleton
-     WHERE client_id = $1`,
-    [clientId],
-  );
-}

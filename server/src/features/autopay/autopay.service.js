@@ -3,18 +3,14 @@ import { ClientStateError } from '../../http/errors.js';
 import { formatDate, getToday } from '../../utils/dates.js';
 import { getNextRunDate, LAST_COMMON_DAY } from '../billing/billingSchedule.js';
 import { ENROLLED_STATES } from '../clients/clients.schemas.js';
+import { findAccount } from '../ledger/accounts.repository.js';
 import { lockAccount } from '../ledger/ledger.service.js';
 import { DEEP_LINKS } from '../notifications/deepLinks.js';
 import { createNotification } from '../notifications/notifications.service.js';
 import { formatCardLabel } from '../paymentMethods/cards.js';
 import { assertCardUnexpired, getPaymentMethod } from '../paymentMethods/paymentMethods.service.js';
 import { getProgramSettings } from '../programSettings/programSettings.service.js';
-import {
-  findAutopay,
-  findEstimateInputs,
-  markAutopayDisabled,
-  upsertEnabledAutopay,
-} from './autopay.repository.js';
+import { findAutopay, markAutopayDisabled, upsertEnabledAutopay } from './autopay.repository.js';
 import { estimateChargeCents } from './chargeEstimate.js';
 
 const CHARGE_DAYS = Array.from({ length: LAST_COMMON_DAY }, (_, index) => index + 1);
@@ -52,7 +48,7 @@ function notifyAutopayChange(transaction, clientId, message) {
 export async function getAutopay(database, clientId) {
   const settings = await getProgramSettings(database);
   const autopay = (await findAutopay(database, clientId)) ?? INITIAL_AUTOPAY;
-  const estimateInputs = await findEstimateInputs(database, clientId);
+  const account = await findAccount(database, clientId);
   const { enabled, methodId, chargeDay, nextRunDate, consentedAt } = autopay;
   const today = getToday(settings.timeZone);
 
@@ -66,7 +62,7 @@ export async function getAutopay(database, clientId) {
     consentedAt,
     chargeDayOptions: CHARGE_DAYS.map((day) => {
       const runDate = getRunDateAfterSave(autopay, day, today);
-      const expectedAmountCents = estimateChargeCents(estimateInputs, runDate);
+      const expectedAmountCents = estimateChargeCents(account, runDate);
       return { chargeDay: day, runDate, expectedAmountCents };
     }),
   };

@@ -8,7 +8,9 @@ export function findAccount(database, clientId) {
     `SELECT client_id, balance_cents, currency, next_due_date, compliance, next_billing_date,
        (SELECT coalesce(sum(unsettled_cents), 0) FROM unsettled_debits
         WHERE client_id = $1 AND due_date < ($2::timestamptz AT TIME ZONE time_zone)::date
-       ) AS past_due_cents
+       ) AS past_due_cents,
+       (SELECT count(*) * monthly_fee_cents FROM devices WHERE client_id = $1 AND status = 'active'
+       ) AS cycle_fee_cents
      FROM accounts JOIN program_settings ON is_singleton
      WHERE client_id = $1`,
     [clientId, new Date()],

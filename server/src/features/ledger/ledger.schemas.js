@@ -18,6 +18,7 @@ export const accountSchema = z
     nextBillingDate: dateSchema
       .nullable()
       .meta({ description: 'First day of the next billing cycle. Null before installation.' }),
+    cycleFeeCents: z.int().meta({ description: 'The monthly fee for all active devices.' }),
   })
   .meta({ id: 'Account' });
 
