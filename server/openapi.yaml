@@ -749,6 +749,16 @@ components:
         - unlockCodes
         - completedEnrolmentSteps
         - nextSteps
+    Installation:
+      type: object
+      properties:
+        appointment:
+          $ref: "#/components/schemas/StaffAppointment"
+        device:
+          $ref: "#/components/schemas/Device"
+      required:
+        - appointment
+        - device
     LedgerEntry:
       type: object
       properties:
@@ -4182,6 +4192,67 @@ paths:
       responses:
         "200":
           description: OK
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /staff/appointments/{id}/complete-installation:
+    post:
+      operationId: completeInstallation
+      summary: Complete an installation appointment
+      description: "In one transaction: completes the appointment, activates the
+        device, moves an enrolled_pending client to installed and starts
+        billing. Safe to repeat."
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                vehicleId:
+                  type: string
+                  format: uuid
+                serial:
+                  type: string
+                  minLength: 1
+                  maxLength: 40
+              required:
+                - vehicleId
+                - serial
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Installation"
+        "403":
+          description: STATE_NOT_ALLOWED
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        "409":
+          description: VEHICLE_HAS_DEVICE, SERIAL_IN_USE, NOT_AN_INSTALLATION,
+            APPOINTMENT_STATUS_CONFLICT
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
         default:
           description: A common error
           content:
