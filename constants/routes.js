@@ -24,7 +24,7 @@ export const ROUTES = {
   DOCUMENT_UPLOAD: 'DocumentUpload', // { documentType }
   DOCUMENT: 'Document', // { documentId }
   CENTRE: 'Centre', // { centreId }
-  SLOT_PICKER: 'SlotPicker', // { centreId?, appointmentId? }
+  SLOT_PICKER: 'SlotPicker', // { centreId?, appointmentId?, service? }
   APPOINTMENT: 'Appointment', // { appointmentId? }
   CHECK_IN: 'CheckIn',
   TRAINING: 'Training',

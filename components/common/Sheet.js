@@ -21,7 +21,7 @@ function Backdrop({ style, ...backdropProps }) {
 }
 
 /** A modal bottom sheet sized to its content. `children` are mounted only while it is shown. */
-export default function Sheet({ isOpen, onClose, title, children }) {
+export default function Sheet({ isOpen, onClose, title, isContentDraggable = true, children }) {
   const modalRef = useRef(null);
   const insets = useSafeAreaInsets();
   const { SheetTextInput } = useAdapters();
@@ -51,6 +51,7 @@ export default function Sheet({ isOpen, onClose, title, children }) {
       // By default the sheet is one accessibility element, which hides its controls on iOS.
       accessible={false}
       stackBehavior="push"
+      enableContentPanningGesture={isContentDraggable}
       topInset={insets.top + SPACING.sm}
       keyboardBlurBehavior="restore"
       backdropComponent={Backdrop}

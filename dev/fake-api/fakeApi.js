@@ -9,7 +9,8 @@ function createRouteHandler(route, store) {
   return function handleRequest({ params, query, body, headers, files }, response) {
     const result = route.handler({ store, params, query, body, headers, files });
     response.status(route.status ?? (result === undefined ? 204 : 200));
-    response.type(route.contentType ?? 'json').send(result);
+    if (route.sendsFile) response.sendFile(result, { root: process.cwd() });
+    else response.type(route.contentType ?? 'json').send(result);
   };
 }
 

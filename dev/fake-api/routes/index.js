@@ -16,6 +16,7 @@ import * as training from './training.js';
  * @property {string} path
  * @property {number} [status] Default: 200, or 204 when the handler returns nothing.
  * @property {string} [contentType] For a handler that returns a Buffer.
+ * @property {boolean} [sendsFile] For a handler that returns a path from the repository root.
  * @property {{ params?: object, query?: object, body?: object }} [sample] The request that the
  *   contract test sends.
  * @property {(input: { store, params, query, body, headers, files }) => unknown} handler
