@@ -35,7 +35,7 @@ function getRunDateAfterSave(autopay, chargeDay, today) {
   return isScheduleKept ? autopay.nextRunDate : getNextRunDate(today, chargeDay);
 }
 
-function notifyAutopayChange(transaction, clientId, message) {
+export function sendAutopayNotice(transaction, clientId, message) {
   return createNotification(transaction, {
     ...message,
     clientId,
@@ -88,7 +88,7 @@ async function enableAutopay(transaction, { clientId, clientState }, { methodId,
     nextRunDate,
     consentText,
   });
-  await notifyAutopayChange(transaction, clientId, {
+  await sendAutopayNotice(transaction, clientId, {
     title: autopay.enabled ? 'Autopay was updated' : 'Autopay is on',
     body:
       `We will charge your full balance to ${formatCardLabel(method)} on day ${chargeDay} of ` +
@@ -99,7 +99,7 @@ async function enableAutopay(transaction, { clientId, clientState }, { methodId,
 /** Turns autopay off and tells the client, if it was on. The caller holds the account lock. */
 export async function disableAutopay(transaction, clientId) {
   if (!(await markAutopayDisabled(transaction, clientId))) return;
-  await notifyAutopayChange(transaction, clientId, {
+  await sendAutopayNotice(transaction, clientId, {
     title: 'Autopay is off',
     body: 'We will no longer charge your card automatically. You can pay any balance in the app.',
   });

@@ -37,7 +37,7 @@ export async function lockAccount(transaction, clientId) {
  * Allocates `balanceCents` to the debits that are due last, which settles the earliest first.
  * Resolves to the earliest due date that remains unsettled, or null.
  */
-async function settleDebits(transaction, clientId, balanceCents) {
+export async function settleDebits(transaction, clientId, balanceCents) {
   let unallocatedCents = Math.max(balanceCents, 0);
   let nextDueDate = null;
   for (const debit of await listUnsettledDebits(transaction, clientId)) {
