@@ -23,6 +23,7 @@ function Backdrop({ style, ...backdropProps }) {
 /** A modal bottom sheet sized to its content. `children` are mounted only while it is shown. */
 export default function Sheet({ isOpen, onClose, title, isContentDraggable = true, children }) {
   const modalRef = useRef(null);
+  const isPresentedRef = useRef(false);
   const insets = useSafeAreaInsets();
   const { SheetTextInput } = useAdapters();
 
@@ -36,18 +37,28 @@ export default function Sheet({ isOpen, onClose, title, isContentDraggable = tru
     const modal = modalRef.current;
     Keyboard.dismiss();
     modal.present();
+    isPresentedRef.current = true;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     return () => {
       subscription.remove();
       Keyboard.dismiss();
-      modal.dismiss();
+      // Dismissing a modal that a swipe has already dismissed keeps it from opening again.
+      if (isPresentedRef.current) modal.dismiss();
+      isPresentedRef.current = false;
     };
   }, [isOpen]);
+
+  // The library also reports the end of a dismissal that `isOpen` requested.
+  function handleDismiss() {
+    if (!isPresentedRef.current) return;
+    isPresentedRef.current = false;
+    onClose();
+  }
 
   return (
     <BottomSheetModal
       ref={modalRef}
-      onDismiss={isOpen ? onClose : undefined}
+      onDismiss={handleDismiss}
       // By default the sheet is one accessibility element, which hides its controls on iOS.
       accessible={false}
       stackBehavior="push"
