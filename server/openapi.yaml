@@ -483,6 +483,73 @@ components:
         - chargeDay
         - runDate
         - expectedAmountCents
+    Client:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        authSubject:
+          type: string
+        state:
+          $ref: "#/components/schemas/ClientState"
+        email:
+          type: string
+        firstName:
+          type:
+            - string
+            - "null"
+        lastName:
+          type:
+            - string
+            - "null"
+        dob:
+          type:
+            - string
+            - "null"
+          format: date
+        phone:
+          type:
+            - string
+            - "null"
+        addressLine:
+          type:
+            - string
+            - "null"
+        city:
+          type:
+            - string
+            - "null"
+        region:
+          type:
+            - string
+            - "null"
+        postalCode:
+          type:
+            - string
+            - "null"
+        licenceNumber:
+          type:
+            - string
+            - "null"
+        createdAt:
+          type: string
+          format: date-time
+      required:
+        - id
+        - authSubject
+        - state
+        - email
+        - firstName
+        - lastName
+        - dob
+        - phone
+        - addressLine
+        - city
+        - region
+        - postalCode
+        - licenceNumber
+        - createdAt
     ClientState:
       type: string
       enum:
@@ -540,6 +607,89 @@ components:
         - installedAt
         - removedAt
         - vehicle
+    EnrolmentAnswers:
+      type: object
+      properties:
+        firstName:
+          type: string
+          minLength: 0
+          maxLength: 200
+        lastName:
+          type: string
+          minLength: 0
+          maxLength: 200
+        dob:
+          type: string
+          minLength: 0
+          maxLength: 200
+        phone:
+          type: string
+          minLength: 0
+          maxLength: 200
+        addressLine:
+          type: string
+          minLength: 0
+          maxLength: 200
+        city:
+          type: string
+          minLength: 0
+          maxLength: 200
+        region:
+          type: string
+          minLength: 0
+          maxLength: 200
+        postalCode:
+          type: string
+          minLength: 0
+          maxLength: 200
+        licenceNumber:
+          type: string
+          minLength: 0
+          maxLength: 200
+        make:
+          type: string
+          minLength: 0
+          maxLength: 200
+        model:
+          type: string
+          minLength: 0
+          maxLength: 200
+        year:
+          type: string
+          minLength: 0
+          maxLength: 200
+        plate:
+          type: string
+          minLength: 0
+          maxLength: 200
+        vin:
+          type: string
+          minLength: 0
+          maxLength: 200
+      description: The text as typed, which can be incomplete.
+    EnrolmentDraft:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+        step:
+          type: integer
+          minimum: 1
+          maximum: 5
+        answersJson:
+          $ref: "#/components/schemas/EnrolmentAnswers"
+        updatedAt:
+          type:
+            - string
+            - "null"
+          format: date-time
+          description: Null until the first change.
+      required:
+        - clientId
+        - step
+        - answersJson
+        - updatedAt
     Home:
       type: object
       properties:
@@ -3037,6 +3187,96 @@ paths:
             application/problem+json:
               schema:
                 $ref: "#/components/schemas/Problem"
+  /enrolment/draft:
+    get:
+      operationId: getEnrolmentDraft
+      summary: Read the enrolment draft
+      description: The draft is empty before its first change and after submission.
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/EnrolmentDraft"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+    patch:
+      operationId: updateEnrolmentDraft
+      summary: Merge changed answers into the enrolment draft
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                step:
+                  type: integer
+                  minimum: 1
+                  maximum: 5
+                answersJson:
+                  $ref: "#/components/schemas/EnrolmentAnswers"
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/EnrolmentDraft"
+        "403":
+          description: STATE_NOT_ALLOWED, unless the client is prospect
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /enrolment/submit:
+    post:
+      operationId: submitEnrolment
+      summary: Submit the enrolment
+      description: Safe to repeat. ENROLMENT_INCOMPLETE lists the `incompleteSteps`,
+        from 1 to 5.
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Client"
+        "422":
+          description: ENROLMENT_INCOMPLETE
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
   /centres:
     get:
       operationId: listCentres
@@ -4249,6 +4489,261 @@ paths:
         "409":
           description: VEHICLE_HAS_DEVICE, SERIAL_IN_USE, NOT_AN_INSTALLATION,
             APPOINTMENT_STATUS_CONFLICT
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /me:
+    get:
+      operationId: getProfile
+      summary: Read the client's profile
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Client"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+    patch:
+      operationId: updateProfile
+      summary: Update the phone number and address
+      description: "Name, date of birth and licence number are refused: a prospect
+        changes them in the enrolment draft, and after submission only staff
+        do."
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                phone:
+                  type: string
+                addressLine:
+                  type: string
+                  minLength: 1
+                  maxLength: 120
+                city:
+                  type: string
+                  minLength: 1
+                  maxLength: 60
+                region:
+                  type: string
+                  minLength: 1
+                  maxLength: 60
+                postalCode:
+                  type: string
+                  minLength: 1
+                  maxLength: 12
+              additionalProperties: false
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Client"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /me/email-change:
+    post:
+      operationId: startEmailChange
+      summary: Email a one-time code to a new address
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                email:
+                  type: string
+                  maxLength: 254
+                  format: email
+              required:
+                - email
+      responses:
+        "204":
+          description: No Content
+        "422":
+          description: EMAIL_UNCHANGED
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        "429":
+          description: RATE_LIMITED
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        "503":
+          description: EMAIL_NOT_SENT
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /me/email-change/verify:
+    post:
+      operationId: completeEmailChange
+      summary: Change the email address and revoke the other sessions
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                email:
+                  type: string
+                  maxLength: 254
+                  format: email
+                code:
+                  type: string
+                  pattern: ^\d{6}$
+                  description: Spaces and hyphens are ignored.
+              required:
+                - email
+                - code
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Client"
+        "409":
+          description: EMAIL_IN_USE
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        "422":
+          description: CODE_INCORRECT, CODE_EXPIRED
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        "429":
+          description: RATE_LIMITED
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /staff/clients/{id}:
+    patch:
+      operationId: correctClientDetails
+      summary: Correct a client's details
+      description: A new email revokes every session, and is reported to the previous
+        address.
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                firstName:
+                  type: string
+                  minLength: 1
+                  maxLength: 60
+                lastName:
+                  type: string
+                  minLength: 1
+                  maxLength: 60
+                dob:
+                  type: string
+                  format: date
+                phone:
+                  type: string
+                addressLine:
+                  type: string
+                  minLength: 1
+                  maxLength: 120
+                city:
+                  type: string
+                  minLength: 1
+                  maxLength: 60
+                region:
+                  type: string
+                  minLength: 1
+                  maxLength: 60
+                postalCode:
+                  type: string
+                  minLength: 1
+                  maxLength: 12
+                licenceNumber:
+                  type: string
+                  minLength: 1
+                  maxLength: 30
+                email:
+                  type: string
+                  maxLength: 254
+                  format: email
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Client"
+        "409":
+          description: EMAIL_IN_USE
           content:
             application/problem+json:
               schema:
