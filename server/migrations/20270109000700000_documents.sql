@@ -12,7 +12,9 @@ CREATE TABLE documents (
   status text NOT NULL CHECK (status IN ('uploaded', 'approved', 'rejected')),
   reject_reason text,
   uploaded_at timestamptz(3) NOT NULL,
+  reviewed_at timestamptz(3),
   CHECK ((status = 'rejected') = (reject_reason IS NOT NULL))
 );
 
 CREATE INDEX documents_client_index ON documents (client_id, type, sequence_number DESC);
+CREATE INDEX documents_status_index ON documents (status, sequence_number);
