@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { fileTypeFromFile } from 'file-type';
+import { getClientKeyPrefix } from '../../gateways/fileStore.js';
 import { UnprocessableError } from '../../http/errors.js';
 import { FileTooLargeError } from '../../http/multipart.js';
 import { sendFile } from '../../http/sendFile.js';
@@ -15,6 +17,10 @@ const EXTENSIONS_BY_MIME_TYPE = {
 };
 
 export const DOCUMENT_MIME_TYPES = Object.keys(EXTENSIONS_BY_MIME_TYPE);
+
+export function createStorageKey(clientId) {
+  return `${getClientKeyPrefix(clientId)}/documents/${randomUUID()}`;
+}
 
 async function detectMimeType(file) {
   // file-type rejects on some malformed archives, which are unsupported too.

@@ -1,12 +1,10 @@
-import { randomUUID } from 'node:crypto';
-import { getClientKeyPrefix } from '../../gateways/fileStore.js';
 import { ConflictError } from '../../http/errors.js';
 import { storeTemporaryFile } from '../../http/multipart.js';
 import { enqueueJob, removeJob } from '../../jobs/jobQueue.js';
 import { LIMITS } from '../../limits.js';
 import { addDuration } from '../../utils/dates.js';
 import { lockAccount } from '../ledger/ledger.service.js';
-import { prepareDocumentFile } from './documentFiles.js';
+import { createStorageKey, prepareDocumentFile } from './documentFiles.js';
 import {
   countDocuments,
   deleteReplacedDocuments,
@@ -43,7 +41,7 @@ async function recordDocument(transaction, upload) {
 export async function uploadDocument(dependencies, { clientId, type, replacesId, uploadedFiles }) {
   const { database, fileStore } = dependencies;
   const file = await prepareDocumentFile(uploadedFiles);
-  const storageKey = `${getClientKeyPrefix(clientId)}/documents/${randomUUID()}`;
+  const storageKey = createStorageKey(clientId);
   const upload = { clientId, type, replacesId, storageKey, mime: file.mime, sizeBytes: file.size };
 
   // This job deletes the file if the process dies before the record commits.
