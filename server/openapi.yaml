@@ -607,6 +607,64 @@ components:
         - installedAt
         - removedAt
         - vehicle
+    Document:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+          format: uuid
+        type:
+          $ref: "#/components/schemas/DocumentType"
+        mime:
+          type: string
+          enum:
+            - application/pdf
+            - image/jpeg
+            - image/png
+            - image/heic
+            - image/heif
+        sizeBytes:
+          type: integer
+        status:
+          type: string
+          enum:
+            - uploaded
+            - approved
+            - rejected
+        rejectReason:
+          type:
+            - string
+            - "null"
+        uploadedAt:
+          type: string
+          format: date-time
+        reviewedAt:
+          type:
+            - string
+            - "null"
+          format: date-time
+      required:
+        - id
+        - clientId
+        - type
+        - mime
+        - sizeBytes
+        - status
+        - rejectReason
+        - uploadedAt
+        - reviewedAt
+    DocumentType:
+      type: string
+      enum:
+        - id_front
+        - id_back
+        - court_order
+        - insurance
+        - registration
+        - other
     EnrolmentAnswers:
       type: object
       properties:
@@ -1392,6 +1450,73 @@ components:
         - removalDate
         - costs
         - changes
+    QueuedDocument:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+          format: uuid
+        type:
+          $ref: "#/components/schemas/DocumentType"
+        mime:
+          type: string
+          enum:
+            - application/pdf
+            - image/jpeg
+            - image/png
+            - image/heic
+            - image/heif
+        sizeBytes:
+          type: integer
+        status:
+          type: string
+          enum:
+            - uploaded
+            - approved
+            - rejected
+        rejectReason:
+          type:
+            - string
+            - "null"
+        uploadedAt:
+          type: string
+          format: date-time
+        reviewedAt:
+          type:
+            - string
+            - "null"
+          format: date-time
+        client:
+          type: object
+          properties:
+            firstName:
+              type:
+                - string
+                - "null"
+            lastName:
+              type:
+                - string
+                - "null"
+            email:
+              type: string
+          required:
+            - firstName
+            - lastName
+            - email
+      required:
+        - id
+        - clientId
+        - type
+        - mime
+        - sizeBytes
+        - status
+        - rejectReason
+        - uploadedAt
+        - reviewedAt
+        - client
     Refund:
       type: object
       properties:
@@ -3267,6 +3392,382 @@ paths:
                 $ref: "#/components/schemas/Client"
         "422":
           description: ENROLMENT_INCOMPLETE
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /documents:
+    get:
+      operationId: listDocuments
+      summary: List the client's documents, newest first
+      description: The newest document of a type gives that type's status.
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Document"
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+    post:
+      operationId: uploadDocument
+      summary: Upload a document
+      description: Takes one JPEG, PNG, HEIC or PDF `file`, or one JPEG `file` per
+        page, which are joined into a PDF. It replaces an unapproved document of
+        the same type, except for `other`.
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              properties:
+                type:
+                  $ref: "#/components/schemas/DocumentType"
+                replacesId:
+                  type: string
+                  format: uuid
+                  description: "For type `other`: the unapproved document that this one replaces."
+                file:
+                  type: array
+                  items:
+                    type: string
+                    format: binary
+                  minItems: 1
+                  maxItems: 10
+              required:
+                - type
+                - file
+      responses:
+        "201":
+          description: Created
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Document"
+        "403":
+          description: STATE_NOT_ALLOWED, unless the client is prospect, enrolled_pending,
+            installed, suspended
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        "409":
+          description: DOCUMENT_LIMIT_REACHED
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        "413":
+          description: FILE_TOO_LARGE
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        "422":
+          description: FILE_EMPTY, TOO_MANY_FILES, FILE_TYPE_UNSUPPORTED, PAGE_NOT_JPEG,
+            PAGE_CORRUPT
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /documents/{id}/file:
+    get:
+      operationId: getDocumentFile
+      summary: Download one of the client's documents
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "200":
+          description: OK
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+            image/png:
+              schema:
+                type: string
+                format: binary
+            image/heic:
+              schema:
+                type: string
+                format: binary
+            image/heif:
+              schema:
+                type: string
+                format: binary
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /staff/documents:
+    get:
+      operationId: listDocumentsByStatus
+      summary: List the documents that await review, or those of another status,
+        oldest first
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      parameters:
+        - schema:
+            type: string
+            pattern: ^\d{1,15}$
+          required: false
+          name: cursor
+          in: query
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 100
+            default: 30
+          required: false
+          name: limit
+          in: query
+        - schema:
+            type: string
+            enum:
+              - uploaded
+              - approved
+              - rejected
+            default: uploaded
+          required: false
+          name: status
+          in: query
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/QueuedDocument"
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /staff/clients/{id}/documents:
+    get:
+      operationId: listClientDocuments
+      summary: List a client's documents, newest first
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Document"
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /staff/documents/{id}/file:
+    get:
+      operationId: getDocumentFileForReview
+      summary: Download any client's document
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "200":
+          description: OK
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+            image/png:
+              schema:
+                type: string
+                format: binary
+            image/heic:
+              schema:
+                type: string
+                format: binary
+            image/heif:
+              schema:
+                type: string
+                format: binary
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /staff/documents/{id}/approve:
+    post:
+      operationId: approveDocument
+      summary: Approve a document and notify the client
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Document"
+        "409":
+          description: DOCUMENT_SUPERSEDED
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /staff/documents/{id}/reject:
+    post:
+      operationId: rejectDocument
+      summary: Reject a document and send the client the reason
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                reason:
+                  type: string
+                  minLength: 1
+                  maxLength: 300
+              required:
+                - reason
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Document"
+        "409":
+          description: DOCUMENT_SUPERSEDED
           content:
             application/problem+json:
               schema:

@@ -1,12 +1,11 @@
 import { Blob } from 'node:buffer';
-import { readFileSync } from 'node:fs';
-import { fileURLToPath } from 'node:url';
 import nodeAxios from 'axios/dist/node/axios.cjs';
+import { readFileBytes } from './adapters/documentFiles';
 
 const BOUNDARY = 'pacewell-test-boundary';
 const sendOverHttp = nodeAxios.getAdapter('http');
 
-/** Encodes React Native's FormData as the phone does, reading each `uri` part from disk. */
+/** Encodes React Native's FormData as the phone does, reading the file of each `uri` part. */
 async function encodeFormData(formData) {
   const chunks = formData
     .getParts()
@@ -14,7 +13,7 @@ async function encodeFormData(formData) {
       `--${BOUNDARY}\r\n`,
       ...Object.entries(headers).map(([name, value]) => `${name}: ${value}\r\n`),
       '\r\n',
-      uri ? readFileSync(fileURLToPath(uri)) : string,
+      uri ? readFileBytes(uri) : string,
       '\r\n',
     ]);
   return Buffer.from(await new Blob([...chunks, `--${BOUNDARY}--\r\n`]).arrayBuffer());
