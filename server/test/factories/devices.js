@@ -1,6 +1,15 @@
 import { generateDigits } from '../../src/utils/tokens.js';
 import { createRow } from './factoryContext.js';
 
+/** A request body for a vehicle that differs from that of `createVehicle`. */
+export const VEHICLE_INPUT = {
+  make: 'Subaru',
+  model: 'Outback',
+  year: 2019,
+  plate: 'WCA-5567',
+  vin: '4S4BSANC2K3286140',
+};
+
 export function createVehicle(client, overrides = {}) {
   return createRow('vehicles', {
     clientId: client.id,

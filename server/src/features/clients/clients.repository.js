@@ -1,4 +1,4 @@
-const CLIENT_COLUMNS = `id, auth_subject, state, email, first_name, last_name, dob, phone,
+export const CLIENT_COLUMNS = `id, auth_subject, state, email, first_name, last_name, dob, phone,
   address_line, city, region, postal_code, licence_number, created_at`;
 
 /** Resolves to null if a client already has `email`. */
