@@ -84,6 +84,25 @@ components:
         - compliance
         - nextBillingDate
         - cycleFeeCents
+    AccountRecord:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        recordNo:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        expiresAt:
+          type: string
+          format: date-time
+      required:
+        - id
+        - recordNo
+        - createdAt
+        - expiresAt
     Appointment:
       type: object
       properties:
@@ -550,6 +569,190 @@ components:
         - postalCode
         - licenceNumber
         - createdAt
+    ClientDetails:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        authSubject:
+          type: string
+        state:
+          $ref: "#/components/schemas/ClientState"
+        email:
+          type: string
+        firstName:
+          type:
+            - string
+            - "null"
+        lastName:
+          type:
+            - string
+            - "null"
+        dob:
+          type:
+            - string
+            - "null"
+          format: date
+        phone:
+          type:
+            - string
+            - "null"
+        addressLine:
+          type:
+            - string
+            - "null"
+        city:
+          type:
+            - string
+            - "null"
+        region:
+          type:
+            - string
+            - "null"
+        postalCode:
+          type:
+            - string
+            - "null"
+        licenceNumber:
+          type:
+            - string
+            - "null"
+        createdAt:
+          type: string
+          format: date-time
+        account:
+          $ref: "#/components/schemas/Account"
+        autopay:
+          $ref: "#/components/schemas/Autopay"
+        paymentMethods:
+          type: array
+          items:
+            $ref: "#/components/schemas/PaymentMethod"
+        vehicles:
+          type: array
+          items:
+            $ref: "#/components/schemas/Vehicle"
+        devices:
+          type: array
+          items:
+            $ref: "#/components/schemas/Device"
+        programTerm:
+          $ref: "#/components/schemas/ProgramTerm"
+      required:
+        - id
+        - authSubject
+        - state
+        - email
+        - firstName
+        - lastName
+        - dob
+        - phone
+        - addressLine
+        - city
+        - region
+        - postalCode
+        - licenceNumber
+        - createdAt
+        - account
+        - autopay
+        - paymentMethods
+        - vehicles
+        - devices
+        - programTerm
+    ClientImport:
+      type: object
+      properties:
+        email:
+          type: string
+          maxLength: 254
+          format: email
+        firstName:
+          type: string
+          minLength: 1
+          maxLength: 60
+        lastName:
+          type: string
+          minLength: 1
+          maxLength: 60
+        dob:
+          type: string
+          format: date
+        phone:
+          type: string
+        addressLine:
+          type: string
+          minLength: 1
+          maxLength: 120
+        city:
+          type: string
+          minLength: 1
+          maxLength: 60
+        region:
+          type: string
+          minLength: 1
+          maxLength: 60
+        postalCode:
+          type: string
+          minLength: 1
+          maxLength: 12
+        licenceNumber:
+          type: string
+          minLength: 1
+          maxLength: 30
+        state:
+          type: string
+          enum:
+            - installed
+            - suspended
+          default: installed
+        devices:
+          type: array
+          items:
+            type: object
+            properties:
+              serial:
+                type: string
+                minLength: 1
+                maxLength: 40
+              installedAt:
+                type: string
+                format: date-time
+              vehicle:
+                $ref: "#/components/schemas/VehicleInput"
+            required:
+              - serial
+              - installedAt
+              - vehicle
+          minItems: 1
+          maxItems: 10
+        openingBalanceCents:
+          type: integer
+          minimum: -10000000
+          maximum: 10000000
+          description: Negative for a credit.
+        openingBalanceDueDate:
+          type: string
+          format: date
+          description: "Default: 35 days from today."
+        nextBillingDate:
+          type: string
+          format: date
+          description: The first day of the first cycle to bill. Today or later.
+      required:
+        - email
+        - firstName
+        - lastName
+        - dob
+        - phone
+        - addressLine
+        - city
+        - region
+        - postalCode
+        - licenceNumber
+        - devices
+        - openingBalanceCents
+        - nextBillingDate
     ClientState:
       type: string
       enum:
@@ -3002,6 +3205,41 @@ paths:
             application/problem+json:
               schema:
                 $ref: "#/components/schemas/Problem"
+  /payments/{id}/receipt:
+    get:
+      operationId: getPaymentReceipt
+      summary: Download the receipt of a payment in any status
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "200":
+          description: OK
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+        "429":
+          description: RATE_LIMITED
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
   /staff/payments/{id}/refund:
     post:
       operationId: refundPayment
@@ -5255,6 +5493,35 @@ paths:
             application/problem+json:
               schema:
                 $ref: "#/components/schemas/Problem"
+    get:
+      operationId: getClientDetails
+      summary: Get a client with account, autopay, cards, vehicles, devices and term
+      description: Lists that grow, such as the ledger, have their own routes under
+        this path.
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ClientDetails"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
   /vehicles:
     get:
       operationId: listVehicles
@@ -5620,6 +5887,259 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/ProgramTerm"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /account-records:
+    post:
+      operationId: createAccountRecord
+      summary: Create a verifiable PDF of the account
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      responses:
+        "201":
+          description: Created
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AccountRecord"
+        "403":
+          description: STATE_NOT_ALLOWED, unless the client is enrolled_pending,
+            installed, suspended, closed
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        "429":
+          description: RATE_LIMITED
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /account-records/{id}/file:
+    get:
+      operationId: getAccountRecordFile
+      summary: Download an account record
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "200":
+          description: OK
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /verify/{token}:
+    get:
+      operationId: verifyAccountRecord
+      summary: Get the original of an account record, by the link that is printed on it
+      description: An unknown or expired token gets an HTML page with status 404.
+      tags:
+        - Public
+      security: []
+      parameters:
+        - schema:
+            type: string
+            maxLength: 200
+          required: true
+          name: token
+          in: path
+      responses:
+        "200":
+          description: OK
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /staff/clients:
+    get:
+      operationId: searchClients
+      summary: List, search and filter clients, newest first
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      parameters:
+        - schema:
+            type: string
+            pattern: ^\d{1,15}$
+          required: false
+          name: cursor
+          in: query
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 100
+            default: 30
+          required: false
+          name: limit
+          in: query
+        - schema:
+            type: string
+            minLength: 2
+            maxLength: 254
+            description: Words that each start a name, email, phone or licence number; or a
+              whole plate, VIN or device serial. Case, accents and punctuation
+              are ignored. A word of 1 or 2 characters must match in full.
+          required: false
+          description: Words that each start a name, email, phone or licence number; or a
+            whole plate, VIN or device serial. Case, accents and punctuation are
+            ignored. A word of 1 or 2 characters must match in full.
+          name: search
+          in: query
+        - schema:
+            $ref: "#/components/schemas/ClientState"
+          required: false
+          name: state
+          in: query
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Client"
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /staff/clients/import:
+    post:
+      operationId: importClient
+      summary: Import a client who already has a device
+      description: "Repeating an identical request returns the same client. A prospect
+        with this email becomes the imported client: the draft is deleted and a
+        booked installation is cancelled."
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ClientImport"
+      responses:
+        "201":
+          description: Created
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ClientDetails"
+        "409":
+          description: CLIENT_EXISTS, SERIAL_IN_USE
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        "503":
+          description: PROGRAM_NOT_CONFIGURED
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /staff/clients/{id}/state:
+    put:
+      operationId: changeClientState
+      summary: Suspend, reinstate, close or reopen an account
+      description: The client is notified. Closing requires that no device is active,
+        turns autopay off and cancels the upcoming appointment. Reopening
+        returns to `enrolled_pending`.
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                state:
+                  $ref: "#/components/schemas/ClientState"
+                reason:
+                  type: string
+                  minLength: 1
+                  maxLength: 300
+                  description: Shown to the client.
+              required:
+                - state
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ClientDetails"
+        "409":
+          description: STATE_TRANSITION_NOT_ALLOWED, DEVICE_STILL_ACTIVE
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
         default:
           description: A common error
           content:

@@ -28,20 +28,27 @@ export function drawHighlights(pdf, highlights) {
   pdf.y = top + height;
 }
 
+function drawQrCode(pdf, url, { x, y }) {
+  const { modules } = QRCode.create(url);
+  pdf.save().translate(x, y);
+  pdf.scale(QR_CODE_SIZE / modules.size);
+  for (let row = 0; row < modules.size; row += 1) {
+    for (let column = 0; column < modules.size; column += 1) {
+      if (modules.get(row, column)) pdf.rect(column, row, 1, 1);
+    }
+  }
+  pdf.fill(COLORS.navy).restore();
+}
+
 /** Draws `url` as a QR code and as a link, with an explanation. */
-export async function drawLinkPanel(pdf, { title, text, url }) {
+export function drawLinkPanel(pdf, { title, text, url }) {
   const top = pdf.y + PANEL_GAP;
   const height = QR_CODE_SIZE + 2 * PANEL_PADDING;
   const x = MARGINS.left + QR_CODE_SIZE + 2 * PANEL_PADDING;
   const width = getContentWidth(pdf) - QR_CODE_SIZE - 3 * PANEL_PADDING;
-  const qrCode = await QRCode.toBuffer(url, {
-    margin: 0,
-    scale: 8,
-    color: { dark: COLORS.navy, light: COLORS.panel },
-  });
 
   drawPanel(pdf, top, height);
-  pdf.image(qrCode, MARGINS.left + PANEL_PADDING, top + PANEL_PADDING, { width: QR_CODE_SIZE });
+  drawQrCode(pdf, url, { x: MARGINS.left + PANEL_PADDING, y: top + PANEL_PADDING });
   drawText(pdf, title, { style: 'strong', x, y: top + PANEL_PADDING, width });
   drawText(pdf, text, { style: 'paragraph', x, y: pdf.y + 3, width });
   drawText(pdf, url, { style: 'link', link: url, x, y: pdf.y + 6, width });

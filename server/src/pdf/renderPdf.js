@@ -28,7 +28,7 @@ const MISSING_GLYPH_NOTE =
  * Resolves to the bytes of a PDF on the program's letterhead.
  * @param {PdfContent} content
  */
-export async function renderPdf(settings, content) {
+export function renderPdf(settings, content) {
   const { title, reference, clientName } = content;
   const documentName = `${title} ${reference.value}`;
   const pdf = new PDFDocument({
@@ -48,7 +48,7 @@ export async function renderPdf(settings, content) {
     drawText(pdf, MISSING_GLYPH_NOTE, { style: 'caption', y: pdf.y + 3 });
   }
   drawHighlights(pdf, content.highlights);
-  if (content.linkPanel) await drawLinkPanel(pdf, content.linkPanel);
+  if (content.linkPanel) drawLinkPanel(pdf, content.linkPanel);
   for (const section of content.sections) drawSection(pdf, section);
   drawPageFooters(pdf, `${documentName} · ${clientName}`);
 

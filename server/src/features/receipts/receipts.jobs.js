@@ -1,1 +1,8 @@
-export const receiptsJobs = [];
+import { sendReceiptEmail } from './receipts.service.js';
+
+export const receiptsJobs = [
+  {
+    name: 'send_receipt_email',
+    handler: ({ paymentId }, dependencies) => sendReceiptEmail(dependencies, paymentId),
+  },
+];
