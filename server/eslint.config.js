@@ -19,6 +19,7 @@ export default [
     },
     settings: { 'import/ignore': ['node_modules'] },
   },
+  { files: ['dev/console/page/**'], languageOptions: { globals: globals.browser } },
   {
     files: ['src/**'],
     rules: {
