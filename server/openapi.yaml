@@ -1942,6 +1942,51 @@ components:
         - isSmsStopped
         - centre
         - client
+    StaffTrainingVideo:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 80
+        topic:
+          type: string
+          enum:
+            - general
+            - installation
+            - driving
+            - unlock
+            - payments
+          description: Selects the video's icon in the app.
+        summary:
+          type: string
+          minLength: 0
+          maxLength: 2000
+          description: The key points, one on each line. The app shows them as a text
+            alternative.
+        durationSec:
+          type: integer
+          minimum: 1
+          maximum: 14400
+        required:
+          type: boolean
+        id:
+          type: string
+          format: uuid
+        url:
+          type: string
+          description: A path relative to the API's address.
+        order:
+          type: integer
+      required:
+        - title
+        - topic
+        - summary
+        - durationSec
+        - required
+        - id
+        - url
+        - order
     TermChange:
       type: object
       properties:
@@ -1979,6 +2024,57 @@ components:
         - endDate
         - reason
         - createdAt
+    TrainingVideo:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 80
+        topic:
+          type: string
+          enum:
+            - general
+            - installation
+            - driving
+            - unlock
+            - payments
+          description: Selects the video's icon in the app.
+        summary:
+          type: string
+          minLength: 0
+          maxLength: 2000
+          description: The key points, one on each line. The app shows them as a text
+            alternative.
+        durationSec:
+          type: integer
+          minimum: 1
+          maximum: 14400
+        required:
+          type: boolean
+        id:
+          type: string
+          format: uuid
+        url:
+          type: string
+          description: A path relative to the API's address.
+        order:
+          type: integer
+        watchedSec:
+          type: integer
+        completed:
+          type: boolean
+      required:
+        - title
+        - topic
+        - summary
+        - durationSec
+        - required
+        - id
+        - url
+        - order
+        - watchedSec
+        - completed
     UnlockCode:
       type:
         - object
@@ -2241,6 +2337,20 @@ components:
         - plate
         - vin
         - device
+    VideoProgress:
+      type: object
+      properties:
+        videoId:
+          type: string
+          format: uuid
+        watchedSec:
+          type: integer
+        completed:
+          type: boolean
+      required:
+        - videoId
+        - watchedSec
+        - completed
   parameters: {}
 paths:
   /home:
@@ -5232,6 +5342,363 @@ paths:
             application/problem+json:
               schema:
                 $ref: "#/components/schemas/Problem"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /training-videos:
+    get:
+      operationId: listTrainingVideos
+      summary: List the training videos in order, with the client's progress
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/TrainingVideo"
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /training-videos/{id}/progress:
+    put:
+      operationId: saveVideoProgress
+      summary: Record the furthest point reached by playing
+      description: Progress never decreases, and a video is completed from 90% of its
+        duration.
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                watchedSec:
+                  type: integer
+                  minimum: 0
+                  maximum: 14400
+              required:
+                - watchedSec
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/VideoProgress"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /training-videos/{id}/media:
+    get:
+      operationId: getVideoMedia
+      summary: Stream a training video's file
+      description: A `Range` header with one byte range gets a 206 reply.
+      tags:
+        - Public
+      security: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "200":
+          description: OK
+          content:
+            video/mp4:
+              schema:
+                type: string
+                format: binary
+        "416":
+          description: RANGE_NOT_SATISFIABLE
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /staff/training-videos:
+    get:
+      operationId: listAllTrainingVideos
+      summary: List the training videos in order
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/StaffTrainingVideo"
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+    post:
+      operationId: uploadTrainingVideo
+      summary: Upload a training video, which is ordered last
+      description: Send an MP4 of at most 250 MB. Encode it as H.264 with its index at
+        the start.
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              properties:
+                title:
+                  type: string
+                  minLength: 1
+                  maxLength: 80
+                topic:
+                  type: string
+                  enum:
+                    - general
+                    - installation
+                    - driving
+                    - unlock
+                    - payments
+                  default: general
+                  description: Selects the video's icon in the app.
+                summary:
+                  type: string
+                  minLength: 0
+                  maxLength: 2000
+                  default: ""
+                  description: The key points, one on each line. The app shows them as a text
+                    alternative.
+                durationSec:
+                  type: integer
+                  minimum: 1
+                  maximum: 14400
+                required:
+                  type: string
+                file:
+                  type: string
+                  format: binary
+              required:
+                - title
+                - durationSec
+                - required
+                - file
+      responses:
+        "201":
+          description: Created
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StaffTrainingVideo"
+        "409":
+          description: TOO_MANY_VIDEOS
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        "413":
+          description: FILE_TOO_LARGE
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        "422":
+          description: FILE_EMPTY, TOO_MANY_FILES, VIDEO_TYPE_UNSUPPORTED
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /staff/training-videos/order:
+    put:
+      operationId: reorderTrainingVideos
+      summary: Set the order of the training videos
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                videoIds:
+                  type: array
+                  items:
+                    type: string
+                    format: uuid
+                  maxItems: 100
+              required:
+                - videoIds
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/StaffTrainingVideo"
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /staff/training-videos/{id}:
+    patch:
+      operationId: updateTrainingVideo
+      summary: Change a training video's details
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                title:
+                  type: string
+                  minLength: 1
+                  maxLength: 80
+                topic:
+                  type: string
+                  enum:
+                    - general
+                    - installation
+                    - driving
+                    - unlock
+                    - payments
+                  description: Selects the video's icon in the app.
+                summary:
+                  type: string
+                  minLength: 0
+                  maxLength: 2000
+                  description: The key points, one on each line. The app shows them as a text
+                    alternative.
+                durationSec:
+                  type: integer
+                  minimum: 1
+                  maximum: 14400
+                required:
+                  type: boolean
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StaffTrainingVideo"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+    delete:
+      operationId: deleteTrainingVideo
+      summary: Delete a training video, with its file and every client's progress
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "204":
+          description: No Content
         default:
           description: A common error
           content:
