@@ -62,6 +62,8 @@ function useAppointmentMutation(mutationFn) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn,
+    // One scope sends quick successive changes in order.
+    scope: { id: 'appointments' },
     onSuccess(appointment) {
       queryClient.setQueryData(appointmentsQueryOptions.queryKey, (appointments = []) =>
         upsertAppointment(appointments, appointment),

@@ -1,3 +1,3 @@
 export function createFakeCalendar() {
-  return {};
+  return { addEvent: jest.fn(async () => 'saved') };
 }
