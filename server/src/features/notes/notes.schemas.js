@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import { createPageSchema } from '../../db/pagination.js';
+import { createTextSchema, idSchema, instantSchema } from '../../http/schemas.js';
+import { LIMITS } from '../../limits.js';
+
+export const noteInputSchema = z.object({
+  body: createTextSchema(LIMITS.maxNoteLength).describe(
+    'Plain text. Its length is counted in Unicode code points, after trimming.',
+  ),
+});
+
+export const noteSchema = z
+  .object({
+    id: idSchema,
+    clientId: idSchema,
+    body: z.string(),
+    authorRole: z.enum(['client', 'staff']),
+    createdAt: instantSchema,
+    editedAt: instantSchema.nullable(),
+    editDeadlineAt: instantSchema
+      .nullable()
+      .describe('The client can edit or delete the note until then. Null for a staff note.'),
+  })
+  .meta({ id: 'Note' });
+
+export const notePageSchema = createPageSchema(noteSchema).meta({ id: 'NotePage' });

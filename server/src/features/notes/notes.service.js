@@ -1,0 +1,53 @@
+import { ConflictError, NotFoundError } from '../../http/errors.js';
+import { lockAccount } from '../ledger/ledger.service.js';
+import { DEEP_LINKS } from '../notifications/deepLinks.js';
+import { createNotification } from '../notifications/notifications.service.js';
+import { deleteNote, findNoteForUpdate, insertNote, updateNoteBody } from './notes.repository.js';
+
+async function lockEditableNote(transaction, clientId, noteId) {
+  const note = await findNoteForUpdate(transaction, clientId, noteId);
+  if (!note) throw new NotFoundError(`noteId=${noteId} does not exist`);
+  if (note.authorRole === 'staff') {
+    throw new ConflictError('NOTE_WRITTEN_BY_STAFF', `noteId=${noteId} has authorRole=staff`);
+  }
+  if (note.editDeadlineAt <= new Date()) {
+    const deadline = note.editDeadlineAt.toISOString();
+    throw new ConflictError('NOTE_EDIT_CLOSED', `editDeadlineAt=${deadline} has passed`);
+  }
+}
+
+export function addClientNote(database, clientId, body) {
+  return database.runTransaction(async (transaction) => {
+    await lockAccount(transaction, clientId);
+    return insertNote(transaction, { clientId, authorRole: 'client', body });
+  });
+}
+
+export function addStaffNote(database, clientId, body) {
+  return database.runTransaction(async (transaction) => {
+    await lockAccount(transaction, clientId);
+    await createNotification(transaction, {
+      clientId,
+      kind: 'account',
+      title: 'New note from program staff',
+      body,
+      deepLink: DEEP_LINKS.notes,
+      isEmailed: true,
+    });
+    return insertNote(transaction, { clientId, authorRole: 'staff', body });
+  });
+}
+
+export function editClientNote(database, { clientId, noteId, body }) {
+  return database.runTransaction(async (transaction) => {
+    await lockEditableNote(transaction, clientId, noteId);
+    return updateNoteBody(transaction, noteId, body);
+  });
+}
+
+export function deleteClientNote(database, { clientId, noteId }) {
+  return database.runTransaction(async (transaction) => {
+    await lockEditableNote(transaction, clientId, noteId);
+    await deleteNote(transaction, noteId);
+  });
+}
