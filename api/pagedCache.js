@@ -1,0 +1,16 @@
+/** Replaces the items of each cached page of an infinite query with `updateItems(items, index)`. */
+export function updateCachedPages(queryClient, queryKey, updateItems) {
+  queryClient.setQueryData(queryKey, (data) => {
+    if (!data) return undefined;
+    const pages = data.pages.map((page, pageIndex) => ({
+      ...page,
+      items: updateItems(page.items, pageIndex),
+    }));
+    return { ...data, pages };
+  });
+}
+
+export function findCachedItem(queryClient, queryKey, id) {
+  const pages = queryClient.getQueryData(queryKey)?.pages ?? [];
+  return pages.flatMap((page) => page.items).find((item) => item.id === id);
+}

@@ -1,0 +1,21 @@
+import Notice from '../common/Notice';
+
+const NOTICES = {
+  undetermined: {
+    message: 'Know at once if a payment fails or a visit changes.',
+    actionLabel: 'Turn on notifications',
+  },
+  denied: {
+    icon: 'notifications-off-outline',
+    message: 'Notifications are off on this phone. Everything still arrives in your inbox.',
+    actionLabel: 'Open Settings',
+  },
+};
+
+export function hasPermissionNotice(permission) {
+  return permission in NOTICES;
+}
+
+export default function PushPermissionNotice({ permission, onAction }) {
+  return <Notice icon="notifications-outline" {...NOTICES[permission]} onAction={onAction} />;
+}

@@ -1,0 +1,113 @@
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useSaveNote } from '../../hooks/useNotes';
+import { useProgramSettings } from '../../hooks/useProgramSettings';
+import { showSuccessToast } from '../../services/feedback';
+import { COLORS, SPACING } from '../../styles/tokens';
+import { countNoteCharacters, isNoteEditable } from '../../utils/notes';
+import { formatCount, joinDetails } from '../../utils/text';
+import AppText from '../common/AppText';
+import Button from '../common/Button';
+import ErrorNotice from '../common/ErrorNotice';
+import TextButton from '../common/TextButton';
+import TextField from '../common/TextField';
+
+const MODES = {
+  add: { buttonLabel: 'Add note', confirmation: 'Note added' },
+  edit: { title: 'Editing your note', buttonLabel: 'Save note', confirmation: 'Note saved' },
+  editClosed: {
+    title: 'That note can no longer be changed',
+    buttonLabel: 'Add as new',
+    confirmation: 'Note added',
+  },
+};
+
+function getMode(editedNote, error, now) {
+  if (!editedNote) return MODES.add;
+  const isRefused = ['NOTE_EDIT_CLOSED', 'NOT_FOUND'].includes(error?.code);
+  return isNoteEditable(editedNote, now) && !isRefused ? MODES.edit : MODES.editClosed;
+}
+
+function formatCounter(characterCount, maxLength) {
+  return [characterCount, maxLength]
+    .map((count) => count.toLocaleString('en-US'))
+    .join('\u00A0/\u00A0');
+}
+
+/** @param {{ draft: ReturnType<import('../../hooks/useNoteDraft').useNoteDraft> }} props */
+export default function NoteComposer({ draft, now }) {
+  const { body, editedNote } = draft;
+  const isOffline = useIsOffline();
+  const maxLength = useProgramSettings().data?.limits.maxNoteLength;
+  const saving = useSaveNote(handleSaved);
+  const mode = getMode(editedNote, saving.error, now);
+  const characterCount = countNoteCharacters(body);
+  const lengthError =
+    characterCount > maxLength
+      ? `Remove ${formatCount(characterCount - maxLength, 'character')}`
+      : undefined;
+
+  function handleSaved() {
+    draft.clearBody();
+    showSuccessToast(mode.confirmation);
+  }
+
+  function handleSubmit() {
+    Keyboard.dismiss();
+    saving.mutate({ noteId: mode === MODES.edit ? editedNote.id : null, body: body.trim() });
+  }
+
+  return (
+    <>
+      {editedNote && (
+        <View style={[styles.row, styles.editHeader]}>
+          <AppText role="heading" variant="strong" style={styles.text}>
+            {mode.title}
+          </AppText>
+          <TextButton
+            label="Cancel"
+            accessibilityLabel="Cancel editing"
+            isDisabled={saving.isPending}
+            onPress={draft.clearBody}
+          />
+        </View>
+      )}
+      <ErrorNotice error={saving.error} />
+      <TextField
+        multiline
+        aria-label="Note"
+        placeholder="Add a note to your account"
+        autoFocus={Boolean(editedNote)}
+        readOnly={saving.isPending}
+        value={body}
+        onChangeText={draft.setBody}
+        error={lengthError}
+        inputStyle={styles.input}
+      />
+      <View style={styles.row}>
+        <AppText variant="caption" color={lengthError && COLORS.danger} style={styles.text}>
+          {joinDetails(
+            isOffline ? 'Reconnect to save' : 'Staff can read this',
+            maxLength && formatCounter(characterCount, maxLength),
+          )}
+        </AppText>
+        <Button
+          isCompact
+          label={mode.buttonLabel}
+          isDisabled={isOffline || characterCount === 0 || Boolean(lengthError)}
+          isLoading={saving.isPending}
+          onPress={handleSubmit}
+          style={styles.button}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  editHeader: { marginVertical: -SPACING.sm },
+  text: { flex: 1 },
+  input: { minHeight: 84, maxHeight: 128, textAlignVertical: 'top' },
+  button: { minWidth: 118, maxWidth: '50%' },
+});
