@@ -33,6 +33,7 @@ export function useNoteDraft() {
     setBody: (body) =>
       updateDraft(editedNote ? { editedNote: { ...editedNote, body } } : { newBody: body }),
     startEdit: (note) => updateDraft({ editedNote: note }),
+    expireEdit: () => updateDraft({ editedNote: { ...editedNote, editDeadlineAt: null } }),
     /** Ends the edit if there is one, and otherwise empties the new note. */
     clearBody: () => updateDraft(editedNote ? { editedNote: null } : { newBody: '' }),
   };

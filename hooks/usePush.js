@@ -2,7 +2,8 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { savePushToken } from '../api/notifications';
 import { useAdapters } from '../context/AdaptersContext';
-import { openPhoneSettings, showErrorToast } from '../services/feedback';
+import { openPhoneSettings } from '../services/externalLinks';
+import { showErrorToast } from '../services/feedback';
 import { useIsOffline } from './useIsOffline';
 
 const PERMISSION_KEY = ['pushPermission'];

@@ -1216,6 +1216,224 @@ components:
         - dueDate
         - paymentId
         - createdAt
+    News:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        category:
+          type: string
+          enum:
+            - newsletters
+            - promotions
+            - updates
+        title:
+          type: string
+        body:
+          type: string
+        recipientCount:
+          type: integer
+          description: The number of inboxes that it has reached so far.
+        createdAt:
+          type: string
+          format: date-time
+        completedAt:
+          type:
+            - string
+            - "null"
+          format: date-time
+      required:
+        - id
+        - category
+        - title
+        - body
+        - recipientCount
+        - createdAt
+        - completedAt
+    Note:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+          format: uuid
+        body:
+          type: string
+        authorRole:
+          type: string
+          enum:
+            - client
+            - staff
+        createdAt:
+          type: string
+          format: date-time
+        editedAt:
+          type:
+            - string
+            - "null"
+          format: date-time
+        editDeadlineAt:
+          type:
+            - string
+            - "null"
+          format: date-time
+          description: The client can edit or delete the note until then. Null for a staff
+            note.
+      required:
+        - id
+        - clientId
+        - body
+        - authorRole
+        - createdAt
+        - editedAt
+        - editDeadlineAt
+    NotePage:
+      type: object
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Note"
+        nextCursor:
+          type:
+            - string
+            - "null"
+      required:
+        - items
+        - nextCursor
+    NoteWithClient:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+          format: uuid
+        body:
+          type: string
+        authorRole:
+          type: string
+          enum:
+            - client
+            - staff
+        createdAt:
+          type: string
+          format: date-time
+        editedAt:
+          type:
+            - string
+            - "null"
+          format: date-time
+        editDeadlineAt:
+          type:
+            - string
+            - "null"
+          format: date-time
+          description: The client can edit or delete the note until then. Null for a staff
+            note.
+        client:
+          type: object
+          properties:
+            firstName:
+              type:
+                - string
+                - "null"
+            lastName:
+              type:
+                - string
+                - "null"
+            email:
+              type: string
+          required:
+            - firstName
+            - lastName
+            - email
+      required:
+        - id
+        - clientId
+        - body
+        - authorRole
+        - createdAt
+        - editedAt
+        - editDeadlineAt
+        - client
+    Notification:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+          format: uuid
+        kind:
+          type: string
+          enum:
+            - account
+            - payment
+            - appointment
+            - document
+            - news
+        title:
+          type: string
+        body:
+          type: string
+        deepLink:
+          type: string
+          description: The screen to open. The examples are every template; `:id` is a
+            record id.
+          examples:
+            - pacewell://home
+            - pacewell://inbox
+            - pacewell://inbox/:id
+            - pacewell://balance
+            - pacewell://pay
+            - pacewell://payments/:id
+            - pacewell://payment-methods
+            - pacewell://autopay
+            - pacewell://unlock-codes
+            - pacewell://documents
+            - pacewell://appointments/:id
+            - pacewell://notes
+            - pacewell://profile
+            - pacewell://privacy
+            - pacewell://program
+            - pacewell://vehicles
+        readAt:
+          type:
+            - string
+            - "null"
+          format: date-time
+        createdAt:
+          type: string
+          format: date-time
+      required:
+        - id
+        - clientId
+        - kind
+        - title
+        - body
+        - deepLink
+        - readAt
+        - createdAt
+    NotificationPage:
+      type: object
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Notification"
+        nextCursor:
+          type:
+            - string
+            - "null"
+      required:
+        - items
+        - nextCursor
     Payment:
       type: object
       properties:
@@ -1426,6 +1644,38 @@ components:
         - balance
         - unlock
         - enrolment
+    PreferenceChoices:
+      type: object
+      properties:
+        newsletters:
+          type: boolean
+        promotions:
+          type: boolean
+        updates:
+          type: boolean
+    Preferences:
+      type: object
+      properties:
+        newsletters:
+          type: boolean
+        promotions:
+          type: boolean
+        updates:
+          type: boolean
+        clientId:
+          type: string
+          format: uuid
+        pushToken:
+          type:
+            - string
+            - "null"
+          description: The token that this session registered.
+      required:
+        - newsletters
+        - promotions
+        - updates
+        - clientId
+        - pushToken
     Problem:
       type: object
       properties:
@@ -1653,6 +1903,20 @@ components:
         - removalDate
         - costs
         - changes
+    PushToken:
+      type: object
+      properties:
+        token:
+          type: string
+          pattern: ^[\w:.-]{1,1024}$
+        platform:
+          type: string
+          enum:
+            - ios
+            - android
+      required:
+        - token
+        - platform
     QueuedDocument:
       type: object
       properties:
@@ -5699,6 +5963,718 @@ paths:
       responses:
         "204":
           description: No Content
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /notifications:
+    get:
+      operationId: listNotifications
+      summary: List the inbox, newest first
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      parameters:
+        - schema:
+            type: string
+            pattern: ^\d{1,15}$
+          required: false
+          name: cursor
+          in: query
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 100
+            default: 30
+          required: false
+          name: limit
+          in: query
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/NotificationPage"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /notifications/{id}:
+    get:
+      operationId: getNotification
+      summary: Get a notification without marking it as read
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Notification"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /notifications/{id}/read:
+    post:
+      operationId: markNotificationRead
+      summary: Mark a notification as read
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Notification"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /notifications/read-all:
+    post:
+      operationId: markAllNotificationsRead
+      summary: Mark every notification as read
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      responses:
+        "204":
+          description: No Content
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /staff/clients/{id}/notifications:
+    post:
+      operationId: sendAccountNotice
+      summary: Send an account notice to one client
+      description: It is delivered whatever the client's preferences are.
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                title:
+                  type: string
+                  minLength: 1
+                  maxLength: 100
+                  description: 'Also the push text and the email subject: no amount, unlock code
+                    or "court".'
+                body:
+                  type: string
+                  minLength: 1
+                  maxLength: 5000
+                  description: Plain text.
+                isEmailed:
+                  type: boolean
+                  default: true
+              required:
+                - title
+                - body
+      responses:
+        "201":
+          description: Created
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Notification"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /push-token:
+    put:
+      operationId: savePushToken
+      summary: Register this phone's native push token
+      description: The registration ends with the session, or when another session
+        sends the token.
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PushToken"
+      responses:
+        "204":
+          description: No Content
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /staff/news:
+    post:
+      operationId: publishNews
+      summary: Send news to every client who has its category on
+      description: The worker delivers it by inbox, email and push. Repeating a
+        request with the same Idempotency-Key returns the first news item.
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[\w-]{8,64}$
+          required: true
+          name: idempotency-key
+          in: header
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                title:
+                  type: string
+                  minLength: 1
+                  maxLength: 100
+                  description: 'Also the push text and the email subject: no amount, unlock code
+                    or "court".'
+                body:
+                  type: string
+                  minLength: 1
+                  maxLength: 5000
+                  description: Plain text.
+                category:
+                  type: string
+                  enum:
+                    - newsletters
+                    - promotions
+                    - updates
+              required:
+                - title
+                - body
+                - category
+      responses:
+        "201":
+          description: Created
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/News"
+        "409":
+          description: IDEMPOTENCY_KEY_REUSED
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+    get:
+      operationId: listNews
+      summary: List news with its delivery progress, newest first
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      parameters:
+        - schema:
+            type: string
+            pattern: ^\d{1,15}$
+          required: false
+          name: cursor
+          in: query
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 100
+            default: 30
+          required: false
+          name: limit
+          in: query
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/News"
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /preferences:
+    get:
+      operationId: getPreferences
+      summary: Get the news categories that the client receives
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Preferences"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+    put:
+      operationId: savePreferences
+      summary: Turn news categories on or off
+      description: An omitted category keeps its value. Account notices cannot be
+        turned off.
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PreferenceChoices"
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Preferences"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /unsubscribe/{token}:
+    get:
+      operationId: getUnsubscribePage
+      summary: Show the unsubscribe confirmation page
+      description: It changes nothing, because mail scanners open links. An invalid
+        token is a 404.
+      tags:
+        - Public
+      security: []
+      parameters:
+        - schema:
+            type: string
+            minLength: 1
+            maxLength: 200
+          required: true
+          name: token
+          in: path
+      responses:
+        "200":
+          description: OK
+          content:
+            text/html:
+              schema:
+                type: string
+                format: binary
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+    post:
+      operationId: unsubscribeFromNews
+      summary: Turn off a news category in one click (RFC 8058)
+      description: The request body is ignored. An invalid token is a 404.
+      tags:
+        - Public
+      security: []
+      parameters:
+        - schema:
+            type: string
+            minLength: 1
+            maxLength: 200
+          required: true
+          name: token
+          in: path
+      responses:
+        "200":
+          description: OK
+          content:
+            text/html:
+              schema:
+                type: string
+                format: binary
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /notes:
+    get:
+      operationId: listNotes
+      summary: List the account's client and staff notes, newest first
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      parameters:
+        - schema:
+            type: string
+            pattern: ^\d{1,15}$
+          required: false
+          name: cursor
+          in: query
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 100
+            default: 30
+          required: false
+          name: limit
+          in: query
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/NotePage"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+    post:
+      operationId: addNote
+      summary: Add a note
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                body:
+                  type: string
+                  minLength: 1
+                  maxLength: 1000
+                  description: Plain text. Its length is counted in Unicode code points, after
+                    trimming.
+              required:
+                - body
+      responses:
+        "201":
+          description: Created
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Note"
+        "403":
+          description: STATE_NOT_ALLOWED, unless the client is prospect, enrolled_pending,
+            installed, suspended
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /notes/{id}:
+    patch:
+      operationId: editNote
+      summary: Edit one of the client's own notes within 24 hours of its creation
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                body:
+                  type: string
+                  minLength: 1
+                  maxLength: 1000
+                  description: Plain text. Its length is counted in Unicode code points, after
+                    trimming.
+              required:
+                - body
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Note"
+        "403":
+          description: STATE_NOT_ALLOWED, unless the client is prospect, enrolled_pending,
+            installed, suspended
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        "409":
+          description: NOTE_EDIT_CLOSED, NOTE_WRITTEN_BY_STAFF
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+    delete:
+      operationId: deleteNote
+      summary: Delete one of the client's own notes within 24 hours of its creation
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "204":
+          description: No Content
+        "403":
+          description: STATE_NOT_ALLOWED, unless the client is prospect, enrolled_pending,
+            installed, suspended
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        "409":
+          description: NOTE_EDIT_CLOSED, NOTE_WRITTEN_BY_STAFF
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /staff/notes:
+    get:
+      operationId: listClientAuthoredNotes
+      summary: List the notes that clients wrote, newest first
+      description: A note can be edited or deleted until its editDeadlineAt, and is
+        final after it.
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      parameters:
+        - schema:
+            type: string
+            pattern: ^\d{1,15}$
+          required: false
+          name: cursor
+          in: query
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 100
+            default: 30
+          required: false
+          name: limit
+          in: query
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/NoteWithClient"
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /staff/clients/{id}/notes:
+    get:
+      operationId: listAccountNotes
+      summary: List one account's client and staff notes, newest first
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+        - schema:
+            type: string
+            pattern: ^\d{1,15}$
+          required: false
+          name: cursor
+          in: query
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 100
+            default: 30
+          required: false
+          name: limit
+          in: query
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/NotePage"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+    post:
+      operationId: addStaffNote
+      summary: Add a staff note to an account
+      description: The client can read it, and receives it in the inbox and by email.
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                body:
+                  type: string
+                  minLength: 1
+                  maxLength: 1000
+                  description: Plain text. Its length is counted in Unicode code points, after
+                    trimming.
+              required:
+                - body
+      responses:
+        "201":
+          description: Created
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Note"
         default:
           description: A common error
           content:

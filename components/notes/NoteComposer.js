@@ -22,10 +22,11 @@ const MODES = {
   },
 };
 
-function getMode(editedNote, error, now) {
+const EDIT_REFUSAL_CODES = ['NOTE_EDIT_CLOSED', 'NOT_FOUND'];
+
+function getMode(editedNote, now) {
   if (!editedNote) return MODES.add;
-  const isRefused = ['NOTE_EDIT_CLOSED', 'NOT_FOUND'].includes(error?.code);
-  return isNoteEditable(editedNote, now) && !isRefused ? MODES.edit : MODES.editClosed;
+  return isNoteEditable(editedNote, now) ? MODES.edit : MODES.editClosed;
 }
 
 function formatCounter(characterCount, maxLength) {
@@ -40,7 +41,7 @@ export default function NoteComposer({ draft, now }) {
   const isOffline = useIsOffline();
   const maxLength = useProgramSettings().data?.limits.maxNoteLength;
   const saving = useSaveNote(handleSaved);
-  const mode = getMode(editedNote, saving.error, now);
+  const mode = getMode(editedNote, now);
   const characterCount = countNoteCharacters(body);
   const lengthError =
     characterCount > maxLength
@@ -52,9 +53,14 @@ export default function NoteComposer({ draft, now }) {
     showSuccessToast(mode.confirmation);
   }
 
+  function handleError(error) {
+    if (editedNote && EDIT_REFUSAL_CODES.includes(error.code)) draft.expireEdit();
+  }
+
   function handleSubmit() {
     Keyboard.dismiss();
-    saving.mutate({ noteId: mode === MODES.edit ? editedNote.id : null, body: body.trim() });
+    const noteId = mode === MODES.edit ? editedNote.id : null;
+    saving.mutate({ noteId, body: body.trim() }, { onError: handleError });
   }
 
   return (
