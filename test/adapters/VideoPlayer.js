@@ -1,3 +1,6 @@
-export default function VideoPlayer() {
-  return null;
+import { View } from 'react-native';
+
+/** A test drives it with `fireEvent(player, 'sample', sample)` and `statusChange`. */
+export default function VideoPlayer(props) {
+  return <View testID="video-player" {...props} />;
 }
