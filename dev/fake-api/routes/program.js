@@ -2,6 +2,7 @@ import { createId, createPage, getDateFromToday, getInstantFromNow } from '../fi
 
 const DAYS_SERVED = 49;
 const DAYS_REMAINING = 131;
+const RECORD_ID = createId(701);
 
 const VEHICLE = {
   id: createId(10),
@@ -70,6 +71,16 @@ function attachDevice(store, vehicle) {
   return { ...vehicle, device: device ?? null };
 }
 
+function createPdfRoute(path, sampleId) {
+  return {
+    method: 'get',
+    path,
+    sendsFile: true,
+    sample: { params: { id: sampleId } },
+    handler: () => 'dev/fake-api/sampleDocument.pdf',
+  };
+}
+
 export const routes = [
   { method: 'get', path: '/program-term', handler: ({ store }) => store.programTerm },
   { method: 'get', path: '/devices', handler: ({ store }) => createPage(store.devices) },
@@ -90,4 +101,17 @@ export const routes = [
       return attachDevice(store, vehicle);
     },
   },
+  {
+    method: 'post',
+    path: '/account-records',
+    status: 201,
+    handler: () => ({
+      id: RECORD_ID,
+      recordNo: 'AR-000042',
+      createdAt: getInstantFromNow(0, 'day'),
+      expiresAt: getInstantFromNow(90, 'day'),
+    }),
+  },
+  createPdfRoute('/account-records/:id/file', RECORD_ID),
+  createPdfRoute('/payments/:id/receipt', createId(100)),
 ];
