@@ -5,6 +5,7 @@ const VIN_LENGTH = 17;
 const VIN_PATTERN = /^[A-HJ-NPR-Z0-9]{17}$/;
 // 17-character VINs date from this model year.
 const MIN_MODEL_YEAR = 1981;
+const MAX_YEARS_AHEAD = 2;
 
 // 49 CFR 565.15. The value of a character is its index in VIN_TRANSLITERATION, modulo 10.
 const VIN_TRANSLITERATION = '0123456789.ABCDEFGH..JKLMN.P.R..STUVWXYZ';
@@ -33,7 +34,10 @@ const yearSchema = z.pipe(
     z.trim(),
     z.regex(/^\d{4}$/, 'Enter a year like 2021'),
     z.refine((year) => Number(year) >= MIN_MODEL_YEAR, `Enter ${MIN_MODEL_YEAR} or later`),
-    z.refine((year) => Number(year) <= new Date().getFullYear() + 1, 'Check the year'),
+    z.refine(
+      (year) => Number(year) <= new Date().getFullYear() + MAX_YEARS_AHEAD,
+      'Check the year',
+    ),
   ),
   z.transform(Number),
 );
