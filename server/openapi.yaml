@@ -84,6 +84,23 @@ components:
         - compliance
         - nextBillingDate
         - cycleFeeCents
+    AccountDeletion:
+      type: object
+      properties:
+        status:
+          type: string
+          enum:
+            - none
+            - pending
+            - completed
+        requestedAt:
+          type:
+            - string
+            - "null"
+          format: date-time
+      required:
+        - status
+        - requestedAt
     AccountRecord:
       type: object
       properties:
@@ -773,6 +790,34 @@ components:
       required:
         - opens
         - closes
+    DeletionRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+          format: uuid
+        status:
+          type: string
+          enum:
+            - pending
+            - completed
+        requestedAt:
+          type: string
+          format: date-time
+        completedAt:
+          type:
+            - string
+            - "null"
+          format: date-time
+      required:
+        - id
+        - clientId
+        - status
+        - requestedAt
+        - completedAt
     Device:
       type: object
       properties:
@@ -6959,6 +7004,216 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/ClientDetails"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /me/deletion-request:
+    get:
+      operationId: getAccountDeletion
+      summary: Read the status of the deletion request
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AccountDeletion"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+    post:
+      operationId: requestAccountDeletion
+      summary: Request deletion of the account
+      description: A prospect is deleted at once, and the status is `completed`.
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      responses:
+        "201":
+          description: Created
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AccountDeletion"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+    delete:
+      operationId: cancelAccountDeletion
+      summary: Cancel a pending deletion request
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AccountDeletion"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /account-deletion:
+    get:
+      operationId: getDeletionInstructions
+      summary: Read the account deletion instructions
+      tags:
+        - Public
+      security: []
+      responses:
+        "200":
+          description: OK
+          content:
+            text/html:
+              schema:
+                type: string
+                format: binary
+        "503":
+          description: PROGRAM_NOT_CONFIGURED
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /staff/clients/{id}/deletion-request:
+    post:
+      operationId: requestClientDeletion
+      summary: Request deletion for a client who asked by phone or email
+      description: A prospect is deleted at once.
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "201":
+          description: Created
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AccountDeletion"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /staff/deletion-requests:
+    get:
+      operationId: listDeletionRequests
+      summary: List deletion requests, oldest first
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      parameters:
+        - schema:
+            type: string
+            pattern: ^\d{1,15}$
+          required: false
+          name: cursor
+          in: query
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 100
+            default: 30
+          required: false
+          name: limit
+          in: query
+        - schema:
+            type: string
+            enum:
+              - pending
+              - completed
+            default: pending
+          required: false
+          name: status
+          in: query
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/DeletionRequest"
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /staff/deletion-requests/{id}/complete:
+    post:
+      operationId: completeDeletionRequest
+      summary: Close the account and erase all but the records that the program must
+        keep
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DeletionRequest"
+        "409":
+          description: DEVICE_NOT_REMOVED, PAYMENT_PENDING, BALANCE_NOT_SETTLED
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
         default:
           description: A common error
           content:
