@@ -1,8 +1,9 @@
+import { StyleSheet, View } from 'react-native';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useSavePreference } from '../../hooks/usePreferences';
 import { showSuccessToast } from '../../services/feedback';
-import { getErrorMessage } from '../../utils/errors';
-import FieldError from '../common/FieldError';
+import { SPACING } from '../../styles/tokens';
+import ErrorNotice from '../common/ErrorNotice';
 import ToggleRow from '../common/ToggleRow';
 
 /** The switch of one news category. It moves at once, and moves back if saving fails. */
@@ -17,14 +18,19 @@ export default function NewsToggle({ category, title, isOn, ...rowProps }) {
   }
 
   return (
-    <ToggleRow
-      title={title}
-      isOn={saving.isPending ? saving.variables : isOn}
-      isDisabled={isOffline}
-      onChange={handleChange}
-      {...rowProps}
-    >
-      <FieldError message={saving.error && `Not saved. ${getErrorMessage(saving.error)}`} />
-    </ToggleRow>
+    <View style={saving.isError && styles.withError}>
+      <ToggleRow
+        title={title}
+        isOn={saving.isPending ? saving.variables : isOn}
+        isDisabled={isOffline}
+        onChange={handleChange}
+        {...rowProps}
+      />
+      <ErrorNotice error={saving.error} />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  withError: { paddingBottom: SPACING.lg },
+});

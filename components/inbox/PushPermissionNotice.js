@@ -2,12 +2,12 @@ import Notice from '../common/Notice';
 
 const NOTICES = {
   undetermined: {
-    message: 'Know at once if a payment fails or a visit changes.',
+    message: "Don't miss a payment or a visit.",
     actionLabel: 'Turn on notifications',
   },
   denied: {
     icon: 'notifications-off-outline',
-    message: 'Notifications are off on this phone. Everything still arrives in your inbox.',
+    message: 'Notifications are off. Everything still arrives in your inbox.',
     actionLabel: 'Open Settings',
   },
 };

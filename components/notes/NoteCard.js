@@ -26,7 +26,7 @@ export default function NoteCard({ note, now, isSelected, isReadOnly, onEdit, on
       {!isReadOnly && isNoteEditable(note, now) && (
         <View style={styles.actions}>
           <AppText variant="caption" style={styles.editWindow}>
-            {isOffline ? 'Reconnect to change it' : formatEditWindow(note, now)}
+            {isOffline ? 'Reconnect to edit' : formatEditWindow(note, now)}
           </AppText>
           <TextButton
             label="Edit"
@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
     marginTop: -SPACING.sm,
     marginBottom: -SPACING.md,
   },
-  editWindow: { flex: 1 },
+  editWindow: { flex: 1, paddingVertical: SPACING.sm },
 });

@@ -5,7 +5,7 @@ import { useProgramSettings } from '../../hooks/useProgramSettings';
 import { showSuccessToast } from '../../services/feedback';
 import { COLORS, SPACING } from '../../styles/tokens';
 import { countNoteCharacters, isNoteEditable } from '../../utils/notes';
-import { formatCount, joinDetails } from '../../utils/text';
+import { formatCount } from '../../utils/text';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import ErrorNotice from '../common/ErrorNotice';
@@ -16,7 +16,7 @@ const MODES = {
   add: { buttonLabel: 'Add note', confirmation: 'Note added' },
   edit: { title: 'Editing your note', buttonLabel: 'Save note', confirmation: 'Note saved' },
   editClosed: {
-    title: 'That note can no longer be changed',
+    title: 'Editing has closed',
     buttonLabel: 'Add as new',
     confirmation: 'Note added',
   },
@@ -30,9 +30,7 @@ function getMode(editedNote, now) {
 }
 
 function formatCounter(characterCount, maxLength) {
-  return [characterCount, maxLength]
-    .map((count) => count.toLocaleString('en-US'))
-    .join('\u00A0/\u00A0');
+  return `${characterCount.toLocaleString('en-US')} / ${maxLength.toLocaleString('en-US')}`;
 }
 
 /** @param {{ draft: ReturnType<import('../../hooks/useNoteDraft').useNoteDraft> }} props */
@@ -91,12 +89,20 @@ export default function NoteComposer({ draft, now }) {
         inputStyle={styles.input}
       />
       <View style={styles.row}>
-        <AppText variant="caption" color={lengthError && COLORS.danger} style={styles.text}>
-          {joinDetails(
-            isOffline ? 'Reconnect to save' : 'Staff can read this',
-            maxLength && formatCounter(characterCount, maxLength),
+        <View style={styles.text}>
+          {maxLength && (
+            <AppText
+              variant="captionStrong"
+              color={lengthError ? COLORS.danger : COLORS.textSecondary}
+              aria-label={`${characterCount} of ${maxLength} characters`}
+            >
+              {formatCounter(characterCount, maxLength)}
+            </AppText>
           )}
-        </AppText>
+          <AppText variant="caption">
+            {isOffline ? 'Reconnect to save' : 'Staff can read this'}
+          </AppText>
+        </View>
         <Button
           isCompact
           label={mode.buttonLabel}

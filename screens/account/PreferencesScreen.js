@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import Footnote from '../../components/common/Footnote';
 import ListRow from '../../components/common/ListRow';
 import QueryView from '../../components/common/QueryView';
@@ -52,8 +53,9 @@ export default function PreferencesScreen() {
           variant="success"
           title="Account notices"
           subtitle="Payments, visits and documents"
-          trailing={<Tag label="Always on" variant="success" />}
-        />
+        >
+          <Tag label="Always on" variant="success" icon="lock-closed" style={styles.tag} />
+        </ListRow>
         {permission === 'granted' && (
           <ListRow
             icon="notifications-outline"
@@ -88,3 +90,7 @@ export default function PreferencesScreen() {
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  tag: { alignSelf: 'flex-start', marginTop: 6 },
+});

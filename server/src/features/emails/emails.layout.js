@@ -17,7 +17,8 @@ import { formatPhoneNumber } from '../../utils/phoneNumbers.js';
 // Email clients ignore style sheets, so every style is inline.
 const STYLES = {
   body: "margin:0;padding:24px 12px;background:#F5F7FF;font-family:'Plus Jakarta Sans',-apple-system,'Segoe UI',Roboto,Arial,sans-serif",
-  frame: 'width:100%;max-width:520px;margin:0 auto;border-spacing:0',
+  frame:
+    'width:100%;max-width:520px;margin:0 auto;border-spacing:0;table-layout:fixed;word-wrap:break-word',
   brand:
     'padding:22px 28px;border-radius:18px 18px 0 0;background:#0E1D3B;color:#FFFFFF;font-size:20px;font-weight:800',
   program:
