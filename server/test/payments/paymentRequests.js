@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { FAKE_WEBHOOK_HEADERS } from '../../dev/gateways/fakePaymentProcessor.js';
 import { PROGRAM_SETTINGS } from '../../dev/seed/programSettings.js';
+import { createPayer } from '../factories/payments.js';
 import { createStaff } from '../factories/staff.js';
 import { requestAnonymously, requestAs } from '../support/api.js';
 
@@ -10,6 +11,12 @@ export function postPayment(payer, { idempotencyKey = randomUUID(), ...overrides
     .post('/payments')
     .set('Idempotency-Key', idempotencyKey)
     .send({ amountCents: 5000, methodId: payer.method.id, ...overrides });
+}
+
+/** Has a new payer pay their whole balance with a card from TEST_CARDS. */
+export async function startPayment(card) {
+  const payer = await createPayer({ card });
+  return { payer, payment: (await postPayment(payer)).body };
 }
 
 export function postUnlockPurchase(payer, { idempotencyKey = randomUUID(), ...overrides } = {}) {
