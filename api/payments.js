@@ -16,6 +16,12 @@ export function getPayment(paymentId) {
   return httpClient.get(`/payments/${paymentId}`);
 }
 
+/** @returns {Promise<import('./schema').PaymentDetails | null>} */
+export async function findAttemptedPayment(idempotencyKey) {
+  const headers = { 'Idempotency-Key': idempotencyKey };
+  return (await httpClient.get('/payment-attempt', { headers })).payment;
+}
+
 /** The argument of `useShareFile` for a payment's PDF receipt. */
 export function getReceiptFile({ id, receiptNo }) {
   return { path: `/payments/${id}/receipt`, fileName: `Receipt-${receiptNo}.pdf` };

@@ -2689,8 +2689,8 @@ paths:
       summary: Pay toward the balance
       description: "A decline is a payment with `status: failed`. Poll a `pending`
         payment until it settles. Repeating a request with the same
-        `Idempotency-Key` returns the first payment. `PAYMENT_PENDING` carries
-        the `paymentId` that blocks the request."
+        `Idempotency-Key` returns the first payment. A 409 carries the
+        `paymentId` that the request conflicts with."
       tags:
         - Client
       security:
@@ -2831,6 +2831,46 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/PaymentDetails"
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /payment-attempt:
+    get:
+      operationId: getPaymentAttempt
+      summary: Find the payment that an idempotency key created
+      description: Recovers a lost reply to `POST /payments` or `POST /unlock-codes`
+        without starting a charge. `payment` is null if no such request has been
+        recorded.
+      tags:
+        - Client
+      security:
+        - clientSession: []
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[\w-]{8,64}$
+          required: true
+          name: idempotency-key
+          in: header
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  payment:
+                    allOf:
+                      - $ref: "#/components/schemas/PaymentDetails"
+                      - type:
+                          - object
+                          - "null"
+                required:
+                  - payment
         default:
           description: A common error
           content:

@@ -8,7 +8,6 @@ export const PAYMENTS_ERROR_MESSAGES = {
   AUTHENTICATION_REQUIRED:
     "Your bank asked for an extra check that we can't complete. Use another card.",
   CARD_DECLINED: 'Your bank declined this card. Use another card, or call your bank.',
-  CARD_EXPIRED: 'This card has expired. Use another card.',
   INCORRECT_CARD_DETAILS:
     "Your bank didn't accept this card's details. Check them, or use another card.",
   INSUFFICIENT_FUNDS: "This card doesn't have enough funds. Add funds, or use another card.",

@@ -16,6 +16,7 @@ export function createPayment(index, overrides) {
     purpose: 'balance',
     methodId: createId(20),
     card: { brand: 'visa', last4: '4242' },
+    idempotencyKey: null,
     isAutopay: false,
     status: 'succeeded',
     failureCode: null,
@@ -74,29 +75,31 @@ export function createFixtures() {
   return store;
 }
 
-function getCardFields(store, methodId) {
+function getRequestFields({ store, body: { methodId }, headers }) {
   const { brand, last4 } = findById(store.paymentMethods, methodId);
-  return { methodId, card: { brand, last4 } };
+  return { methodId, card: { brand, last4 }, idempotencyKey: headers['idempotency-key'] };
 }
 
-function payBalance({ store, body }) {
+function payBalance(request) {
+  const { store, body } = request;
   const { account } = store;
   account.balanceCents -= body.amountCents;
   if (account.balanceCents <= 0) {
     Object.assign(account, { pastDueCents: 0, nextDueDate: null, compliance: 'good' });
   }
   const payment = createPayment(store.payments.length, {
-    ...getCardFields(store, body.methodId),
+    ...getRequestFields(request),
     amountCents: body.amountCents,
     balanceAfterCents: account.balanceCents,
   });
   return addPayment(store, payment);
 }
 
-function buyUnlockCode({ store, body }) {
+function buyUnlockCode(request) {
+  const { store, body } = request;
   const payment = createUnlockPayment(
     store.payments.length,
-    { ...getCardFields(store, body.methodId), amountCents: body.expectedFeeCents },
+    { ...getRequestFields(request), amountCents: body.expectedFeeCents },
     findById(store.devices, body.deviceId),
   );
   return { payment: addPayment(store, payment), unlockCode: payment.unlockCode };
@@ -121,6 +124,16 @@ export const routes = [
     path: '/payments/:id',
     sample: { params: { id: createId(103) } },
     handler: ({ store, params }) => findById(store.payments, params.id),
+  },
+  {
+    method: 'get',
+    path: '/payment-attempt',
+    handler: ({ store, headers }) => ({
+      payment:
+        store.payments.find(
+          ({ idempotencyKey }) => idempotencyKey === headers['idempotency-key'],
+        ) ?? null,
+    }),
   },
   {
     method: 'post',

@@ -210,13 +210,13 @@ describe('idempotency', () => {
     expect(paymentProcessor.charges.size).toBe(1);
   });
 
-  it('refuses the same key with a different body', async () => {
+  it("refuses the same key with a different body, and gives the first payment's id", async () => {
     const payer = await createPayer();
-    await postPayment(payer, { idempotencyKey, amountCents: 1000 });
+    const { body: payment } = await postPayment(payer, { idempotencyKey, amountCents: 1000 });
 
     const response = await postPayment(payer, { idempotencyKey, amountCents: 2000 });
 
-    expect(response.body.code).toBe('IDEMPOTENCY_KEY_REUSED');
+    expect(response.body).toMatchObject({ code: 'IDEMPOTENCY_KEY_REUSED', paymentId: payment.id });
   });
 
   it('refuses the key of an unlock purchase', async () => {
@@ -234,6 +234,29 @@ describe('idempotency', () => {
     await postPayment(await createPayer(), { idempotencyKey });
 
     expect(paymentProcessor.charges.size).toBe(2);
+  });
+});
+
+describe('the lookup of an attempt', () => {
+  const idempotencyKey = 'first-attempt';
+  const getAttempt = (payer) =>
+    requestAs(payer).get('/payment-attempt').set('Idempotency-Key', idempotencyKey);
+
+  it('returns the payment that the key created', async () => {
+    const payer = await createPayer();
+    const { body: payment } = await postPayment(payer, { idempotencyKey });
+
+    const response = await getAttempt(payer);
+
+    expect(response.body).toEqual({ payment });
+  });
+
+  it('returns null for a key that only another client has used', async () => {
+    await postPayment(await createPayer(), { idempotencyKey });
+
+    const response = await getAttempt(await createPayer());
+
+    expect(response.body).toEqual({ payment: null });
   });
 });
 

@@ -14,7 +14,7 @@ async function applyToBalance(transaction, payment) {
     clientId: payment.clientId,
     kind: 'payment',
     amountCents: -payment.amountCents,
-    description: `${payment.isAutopay ? 'Autopay' : 'Payment'}, ${formatCardLabel(payment.card)}`,
+    description: formatCardLabel(payment.card),
     paymentId: payment.id,
   });
 }

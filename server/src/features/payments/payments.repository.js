@@ -45,13 +45,11 @@ export function findPaymentDetails(database, clientId, paymentId) {
   );
 }
 
-/** `isSameRequest` compares the stored payment with the other fields of `request`. */
-export function findPaymentByIdempotencyKey(database, clientId, request) {
+export function findPaymentByIdempotencyKey(database, clientId, idempotencyKey) {
   return database.queryRow(
-    `SELECT id,
-       amount_cents = $3 AND method_id = $4 AND device_id IS NOT DISTINCT FROM $5 AS is_same_request
-     FROM payments WHERE client_id = $1 AND idempotency_key = $2`,
-    [clientId, request.idempotencyKey, request.amountCents, request.methodId, request.deviceId],
+    `SELECT id, amount_cents, method_id, device_id FROM payments
+     WHERE client_id = $1 AND idempotency_key = $2`,
+    [clientId, idempotencyKey],
   );
 }
 

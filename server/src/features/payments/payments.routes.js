@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { createPage, createPageSchema, newestFirstQuerySchema } from '../../db/pagination.js';
 import { idempotencyHeadersSchema, idParamsSchema } from '../../http/schemas.js';
 import { PAYMENT_STATES } from '../clients/clients.schemas.js';
@@ -8,7 +9,7 @@ import {
   paymentPurposeSchema,
   paymentSchema,
 } from './payments.schemas.js';
-import { getPaymentDetails, payBalance } from './payments.service.js';
+import { findAttemptedPayment, getPaymentDetails, payBalance } from './payments.service.js';
 import { paymentsStaffRoutes } from './payments.staff.routes.js';
 import { paymentWebhookRoutes } from './paymentWebhook.routes.js';
 
@@ -19,7 +20,7 @@ export const paymentsRoutes = [
     operationId: 'createPayment',
     summary: 'Pay toward the balance',
     description:
-      'A decline is a payment with `status: failed`. Poll a `pending` payment until it settles. Repeating a request with the same `Idempotency-Key` returns the first payment. `PAYMENT_PENDING` carries the `paymentId` that blocks the request.',
+      'A decline is a payment with `status: failed`. Poll a `pending` payment until it settles. Repeating a request with the same `Idempotency-Key` returns the first payment. A 409 carries the `paymentId` that the request conflicts with.',
     access: 'client',
     allowedStates: PAYMENT_STATES,
     headers: idempotencyHeadersSchema,
@@ -55,6 +56,20 @@ export const paymentsRoutes = [
     response: paymentDetailsSchema,
     handler: ({ client, params }, { database }) =>
       getPaymentDetails(database, client.id, params.id),
+  },
+  {
+    method: 'get',
+    path: '/payment-attempt',
+    operationId: 'getPaymentAttempt',
+    summary: 'Find the payment that an idempotency key created',
+    description:
+      'Recovers a lost reply to `POST /payments` or `POST /unlock-codes` without starting a charge. `payment` is null if no such request has been recorded.',
+    access: 'client',
+    headers: idempotencyHeadersSchema,
+    response: z.object({ payment: paymentDetailsSchema.nullable() }),
+    handler: async ({ client, headers }, { database }) => ({
+      payment: await findAttemptedPayment(database, client.id, headers['idempotency-key']),
+    }),
   },
   ...paymentsStaffRoutes,
   ...paymentWebhookRoutes,

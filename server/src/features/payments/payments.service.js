@@ -2,8 +2,7 @@ import { ConflictError, NotFoundError, UnprocessableError } from '../../http/err
 import { LIMITS } from '../../limits.js';
 import { getToday } from '../../utils/dates.js';
 import { lockAccount } from '../ledger/ledger.service.js';
-import { isCardExpired } from '../paymentMethods/cards.js';
-import { findPaymentMethod } from '../paymentMethods/paymentMethods.repository.js';
+import { assertCardUnexpired, getPaymentMethod } from '../paymentMethods/paymentMethods.service.js';
 import { getProgramSettings } from '../programSettings/programSettings.service.js';
 import { findUnlockCodeByPayment } from '../unlockCodes/unlockCodes.repository.js';
 import { scheduleReconciliation } from './paymentReconciliation.service.js';
@@ -20,6 +19,12 @@ export async function getPaymentDetails(database, clientId, paymentId) {
   const payment = await findPaymentDetails(database, clientId, paymentId);
   if (!payment) throw new NotFoundError(`paymentId=${paymentId} does not exist`);
   return { ...payment, unlockCode: await findUnlockCodeByPayment(database, paymentId) };
+}
+
+/** Resolves to null unless a request with `idempotencyKey` has created a payment. */
+export async function findAttemptedPayment(database, clientId, idempotencyKey) {
+  const payment = await findPaymentByIdempotencyKey(database, clientId, idempotencyKey);
+  return payment && getPaymentDetails(database, clientId, payment.id);
 }
 
 function getPurpose({ clientState }, { deviceId }) {
@@ -72,20 +77,26 @@ export async function chargePayment({ database, logger, paymentProcessor }, paym
   }
 }
 
+function assertSameRequest(payment, { amountCents, methodId, deviceId }) {
+  // PostgreSQL returns a UUID in lower case, whichever case the request used.
+  const isSameRequest =
+    payment.amountCents === amountCents &&
+    payment.methodId === methodId.toLowerCase() &&
+    payment.deviceId === (deviceId?.toLowerCase() ?? null);
+  if (isSameRequest) return;
+  throw new ConflictError(
+    'IDEMPOTENCY_KEY_REUSED',
+    `Idempotency-Key belongs to paymentId=${payment.id}, which has a different body`,
+    { paymentId: payment.id },
+  );
+}
+
 async function assertNoPendingPayment(transaction, clientId, purpose) {
   const payment = await findPendingPayment(transaction, clientId, purpose);
   if (!payment) return;
   throw new ConflictError('PAYMENT_PENDING', `paymentId=${payment.id} is pending`, {
     paymentId: payment.id,
   });
-}
-
-async function assertUsableMethod(transaction, clientId, methodId, { timeZone }) {
-  const method = await findPaymentMethod(transaction, clientId, methodId);
-  if (!method) throw new NotFoundError(`methodId=${methodId} does not exist`);
-  if (isCardExpired(method, getToday(timeZone))) {
-    throw new UnprocessableError('CARD_EXPIRED', `methodId=${methodId} has expired`);
-  }
 }
 
 /**
@@ -99,19 +110,21 @@ export async function submitPayment(dependencies, clientId, request, assertAllow
   const { database } = dependencies;
   const { id, isNew } = await database.runTransaction(async (transaction) => {
     const account = await lockAccount(transaction, clientId);
-    const firstPayment = await findPaymentByIdempotencyKey(transaction, clientId, request);
-    if (firstPayment?.isSameRequest) return { id: firstPayment.id, isNew: false };
+    const firstPayment = await findPaymentByIdempotencyKey(
+      transaction,
+      clientId,
+      request.idempotencyKey,
+    );
     if (firstPayment) {
-      throw new ConflictError(
-        'IDEMPOTENCY_KEY_REUSED',
-        `Idempotency-Key belongs to paymentId=${firstPayment.id}, which has a different body`,
-      );
+      assertSameRequest(firstPayment, request);
+      return { id: firstPayment.id, isNew: false };
     }
 
     const settings = await getProgramSettings(transaction);
     await assertNoPendingPayment(transaction, clientId, getPurpose(account, request));
     await assertAllowed({ transaction, account, settings });
-    await assertUsableMethod(transaction, clientId, request.methodId, settings);
+    const method = await getPaymentMethod(transaction, clientId, request.methodId);
+    assertCardUnexpired(method, getToday(settings.timeZone));
     const payment = await recordPayment(transaction, account, request);
     return { id: payment.id, isNew: true };
   });

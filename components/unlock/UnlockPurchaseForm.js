@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import { useHome } from '../../hooks/useHome';
+import { useNow } from '../../hooks/useNow';
+import { useSelectedMethod } from '../../hooks/usePaymentMethods';
+import { usePaymentSubmission } from '../../hooks/usePaymentSubmission';
+import { hasPassed } from '../../utils/dates';
+import { formatCents } from '../../utils/money';
+import SelectedMethodRow from '../cards/SelectedMethodRow';
+import DetailRow from '../common/DetailRow';
+import Notice from '../common/Notice';
+import RowGroup from '../common/RowGroup';
+import ScreenLayout from '../common/ScreenLayout';
+import SectionHeader from '../common/SectionHeader';
+import SubmitButton from '../common/SubmitButton';
+import SupportLink from '../common/SupportLink';
+import PaymentProgress from '../payments/PaymentProgress';
+import PendingPaymentCard from '../payments/PendingPaymentCard';
+import SubmissionNotice from '../payments/SubmissionNotice';
+import DevicePicker from './DevicePicker';
+import UnlockPurchaseIntro from './UnlockPurchaseIntro';
+
+function getDisabledReason(device, method) {
+  if (!device) return 'Choose the vehicle to unlock.';
+  return method ? null : 'Add a card to pay.';
+}
+
+/** The whole Buy unlock code screen, for a client with at least one of the active `devices`. */
+export default function UnlockPurchaseForm({ header, settings, devices, methods, unlockCodes }) {
+  const { unlockFeeCents, currency } = settings;
+  const now = useNow();
+  const [deviceId, setDeviceId] = useState(null);
+  const [method, selectMethodId] = useSelectedMethod(methods);
+  const { submitPayment, requestInProgress, error } = usePaymentSubmission('unlock');
+  const pendingPayment = useHome().data?.pendingPayments.find(
+    ({ purpose }) => purpose === 'unlock',
+  );
+
+  if (requestInProgress) {
+    const { amountCents, method: card } = requestInProgress;
+    return <PaymentProgress payment={{ amountCents, card }} currency={currency} />;
+  }
+
+  if (pendingPayment) {
+    return (
+      <ScreenLayout header={header} isRefreshable>
+        <PendingPaymentCard payment={pendingPayment} currency={currency} />
+        <SupportLink />
+      </ScreenLayout>
+    );
+  }
+
+  // A code works on one device, so none is preselected among several.
+  const device = devices.length === 1 ? devices[0] : devices.find(({ id }) => id === deviceId);
+  const validCodes = unlockCodes.filter(
+    (unlockCode) => unlockCode.deviceId === device?.id && !hasPassed(unlockCode.expiresAt, now),
+  );
+  const fee = formatCents(unlockFeeCents, currency);
+  const buttonProps =
+    validCodes.length > 0
+      ? { label: `Pay ${fee} for another code`, variant: 'secondary' }
+      : { label: `Pay ${fee} and get code` };
+
+  return (
+    <ScreenLayout
+      header={header}
+      footer={
+        <>
+          <SubmissionNotice error={error} />
+          <SubmitButton
+            {...buttonProps}
+            icon="lock-closed"
+            offlineReason="Reconnect to buy a code, or call us."
+            disabledReason={getDisabledReason(device, method)}
+            onPress={() =>
+              submitPayment({ amountCents: unlockFeeCents, method, deviceId: device.id })
+            }
+          />
+        </>
+      }
+    >
+      <UnlockPurchaseIntro validCodes={validCodes} now={now} />
+      <SectionHeader title="Vehicle" />
+      <DevicePicker devices={devices} selectedId={device?.id} onSelect={setDeviceId} />
+      <SectionHeader title="Pay with" />
+      <RowGroup>
+        <SelectedMethodRow methods={methods} selectedId={method?.id} onSelect={selectMethodId} />
+        <DetailRow label="Unlock fee" value={fee} />
+      </RowGroup>
+      <Notice message="This fee is separate from your balance." />
+      <SupportLink />
+    </ScreenLayout>
+  );
+}
