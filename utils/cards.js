@@ -15,7 +15,7 @@ export function formatCardLabel({ brand, last4 }) {
 
 /** `Visa •••• 4242` */
 export function formatMaskedCard({ brand, last4 }) {
-  return `${getBrandName(brand)} •••• ${last4}`;
+  return `${getBrandName(brand)} ••••\u00A0${last4}`;
 }
 
 /** `Visa ending 4242`, for screen readers. */

@@ -11,7 +11,7 @@ export default function AutopayBenefits() {
           icon="notifications-outline"
           variant="warning"
           title="No surprises"
-          subtitle="We tell you the date and amount 10 days ahead."
+          subtitle="We tell you the amount 10 days ahead."
         />
         <ListRow
           icon="wallet-outline"
@@ -23,7 +23,7 @@ export default function AutopayBenefits() {
           icon="options-outline"
           variant="highlight"
           title="You stay in control"
-          subtitle="Change the card or day, or turn it off, any time."
+          subtitle="Change it or turn it off at any time."
         />
       </RowGroup>
     </>

@@ -1,27 +1,21 @@
 import { useState } from 'react';
-import { useSaveAutopay } from '../../hooks/useAutopay';
 import { useAutopayDraft } from '../../hooks/useAutopayDraft';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { showSuccessToast } from '../../services/feedback';
 import { getMonthlyDueDay } from '../../utils/autopay';
+import { formatDate } from '../../utils/dates';
 import SelectedMethodRow from '../cards/SelectedMethodRow';
 import AppText from '../common/AppText';
-import ErrorNotice from '../common/ErrorNotice';
+import DiscardChangesGuard from '../common/DiscardChangesGuard';
 import RowGroup from '../common/RowGroup';
 import ScreenLayout from '../common/ScreenLayout';
-import SubmitButton from '../common/SubmitButton';
 import ToggleRow from '../common/ToggleRow';
 import AutopayBenefits from './AutopayBenefits';
+import AutopayFooter from './AutopayFooter';
 import AutopayHero from './AutopayHero';
 import AutopayWarnings from './AutopayWarnings';
 import CardSwitchNotice from './CardSwitchNotice';
 import ChargeDayPicker from './ChargeDayPicker';
 import TurnOffAutopaySheet from './TurnOffAutopaySheet';
-
-function getDisabledReason(draft) {
-  if (!draft.method) return 'Add a card to use autopay.';
-  return draft.isUnsaved ? null : 'Autopay is on. No changes to save.';
-}
 
 export default function AutopayForm({
   autopay,
@@ -31,7 +25,6 @@ export default function AutopayForm({
   replacedMethodId,
 }) {
   const isOffline = useIsOffline();
-  const autopaySave = useSaveAutopay();
   const draft = useAutopayDraft({ autopay, account, methods, replacedMethodId });
   const [isConfirmingTurnOff, setIsConfirmingTurnOff] = useState(false);
   const replacedMethod = methods.find(({ id }) => id === replacedMethodId);
@@ -41,44 +34,20 @@ export default function AutopayForm({
     else draft.applyChanges({ enabled });
   }
 
-  function handleSave() {
-    const successMessage = autopay.enabled ? 'Autopay saved' : 'Autopay turned on';
-    autopaySave.mutate(
-      { enabled: true, methodId: draft.method.id, chargeDay: draft.chargeDay },
-      {
-        onSuccess() {
-          draft.clearChanges();
-          showSuccessToast(successMessage);
-        },
-      },
-    );
-  }
-
-  const buttonProps = draft.enabled
-    ? {
-        label: autopay.enabled ? 'Save autopay' : 'Turn on autopay',
-        disabledReason: getDisabledReason(draft),
-        isLoading: autopaySave.isPending,
-        onPress: handleSave,
-      }
-    : { label: 'Set up autopay', onPress: () => handleToggle(true) };
+  // Each tap on a day can add or remove a warning, so while editing they go below the day grid.
+  const warnings = (
+    <AutopayWarnings draft={draft} account={account} minPaymentCents={minPaymentCents} />
+  );
 
   return (
     <ScreenLayout
       title="Autopay"
       isRefreshable
-      footer={
-        <>
-          <ErrorNotice error={autopaySave.error} />
-          <SubmitButton offlineReason="Reconnect to change autopay." {...buttonProps} />
-        </>
-      }
+      footer={<AutopayFooter autopay={autopay} draft={draft} />}
     >
       {replacedMethod && <CardSwitchNotice replacedMethod={replacedMethod} autopay={autopay} />}
       <AutopayHero draft={draft} currency={account.currency} />
-      {draft.enabled && (
-        <AutopayWarnings draft={draft} account={account} minPaymentCents={minPaymentCents} />
-      )}
+      {draft.enabled && !draft.isUnsaved && warnings}
       <RowGroup>
         <ToggleRow
           icon="repeat-outline"
@@ -104,7 +73,13 @@ export default function AutopayForm({
             isDisabled={isOffline}
             onSelect={(chargeDay) => draft.applyChanges({ chargeDay })}
           />
-          <AppText variant="caption">By saving, {autopay.consentText}</AppText>
+          {draft.isUnsaved ? (
+            warnings
+          ) : (
+            <AppText variant="caption">
+              You agreed on {formatDate(autopay.consentedAt)}: “{autopay.consentText}”
+            </AppText>
+          )}
         </>
       ) : (
         <AutopayBenefits />
@@ -113,6 +88,14 @@ export default function AutopayForm({
         isOpen={isConfirmingTurnOff}
         onClose={() => setIsConfirmingTurnOff(false)}
         onTurnedOff={draft.clearChanges}
+      />
+      <DiscardChangesGuard
+        hasChanges={draft.isUnsaved}
+        message={
+          autopay.enabled
+            ? 'Autopay will keep its current card and day.'
+            : "Autopay isn't on until you save it."
+        }
       />
     </ScreenLayout>
   );

@@ -9,21 +9,23 @@ export default function AutopayHero({ draft, currency }) {
     return (
       <HeroCard
         label="Autopay is off"
-        title="One less thing to remember"
-        description="We charge your balance once a month, on the day you choose."
+        title="Set it up once"
+        description="Your balance gets paid each month."
       />
     );
   }
 
   const { runDate, expectedAmountCents } = draft.nextRun;
-  const estimate =
-    expectedAmountCents > 0 ? formatCents(expectedAmountCents, currency) : 'nothing to be due';
+  const description =
+    expectedAmountCents > 0
+      ? `Your full balance. We expect ${formatCents(expectedAmountCents, currency)}.`
+      : 'Your full balance, if anything is due.';
   return (
     <HeroCard
       label="Next charge"
       tag={draft.isUnsaved && <Tag label="Not saved yet" variant="accent" style={styles.tag} />}
       title={formatDate(runDate, DATE_FORMATS.weekday)}
-      description={`Your full balance. We expect ${estimate}.`}
+      description={description}
     />
   );
 }

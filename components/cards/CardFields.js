@@ -1,16 +1,32 @@
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { COLORS, SPACING } from '../../styles/tokens';
-import { detectCardType, formatCardNumberText, formatExpiryText } from '../../utils/cardForm';
+import {
+  detectCardType,
+  formatCardNumberText,
+  formatExpiryText,
+  isCardNumberValid,
+  isExpiryComplete,
+} from '../../utils/cardForm';
 import { extractDigits } from '../../utils/text';
 import FieldRow from '../common/FieldRow';
 import FormTextField from '../common/FormTextField';
 import Icon from '../common/Icon';
 import CardBrandBadge from './CardBrandBadge';
 
+function useFocusAdvance(form, isPreviousFieldComplete, fieldName) {
+  useEffect(() => {
+    if (isPreviousFieldComplete && !form.getValues(fieldName)) form.setFocus(fieldName);
+  }, [form, isPreviousFieldComplete, fieldName]);
+}
+
 /** The required fields of a card. */
 export default function CardFields({ form }) {
-  const { type: brand, code } = detectCardType(useWatch({ control: form.control, name: 'number' }));
+  const [number, expiry] = useWatch({ control: form.control, name: ['number', 'expiry'] });
+  const { type: brand, code } = detectCardType(number);
+  useFocusAdvance(form, isCardNumberValid(number), 'expiry');
+  useFocusAdvance(form, isExpiryComplete(expiry), 'cvc');
 
   return (
     <>

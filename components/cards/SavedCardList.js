@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { ROUTES } from '../../constants/routes';
 import { useRemovePaymentMethod } from '../../hooks/usePaymentMethods';
 import { showSuccessToast } from '../../services/feedback';
-import { formatCardLabel, formatMaskedCard } from '../../utils/cards';
+import { formatCardLabel } from '../../utils/cards';
 import ConfirmSheet from '../common/ConfirmSheet';
 import MessageCard from '../common/MessageCard';
 import RowGroup from '../common/RowGroup';
@@ -41,7 +41,7 @@ function CardSheets({ method, openSheetName, setOpenSheetName }) {
       <Sheet
         isOpen={openSheetName === 'options'}
         onClose={closeSheet}
-        title={formatMaskedCard(method)}
+        title={formatCardLabel(method)}
       >
         <CardOptions
           method={method}

@@ -16,7 +16,7 @@ const TITLE = 'Your balance';
 const EMPTY_STATE = {
   icon: 'receipt-outline',
   title: 'No charges yet',
-  message: 'Every fee, payment and credit will be listed here.',
+  message: 'Your fees and payments will show here.',
 };
 
 export default function BalanceScreen({ navigation }) {
