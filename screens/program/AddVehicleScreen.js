@@ -18,7 +18,7 @@ import { EMPTY_VEHICLE_FORM, vehicleFormSchema } from '../../utils/vehicleForm';
 const TITLE = 'Add a vehicle';
 
 function describeMonthlyFee({ monthlyFeeCents, currency }) {
-  return `Each vehicle has its own device, at ${formatCents(monthlyFeeCents, currency)} a month. The fee starts after the device is installed.`;
+  return `Each vehicle has its own device, at ${formatCents(monthlyFeeCents, currency)} a month once it is installed.`;
 }
 
 export default function AddVehicleScreen() {

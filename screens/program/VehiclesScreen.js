@@ -51,9 +51,9 @@ export default function VehiclesScreen({ navigation }) {
                 <VehicleCard key={vehicle.id} vehicle={vehicle} canBook={isEnrolled} />
               ))}
               {isEnrolled && (
-                <Notice message="Your order may require a device in every vehicle that you own. Add any that are missing." />
+                <Notice message="Your order may require a device in every vehicle that you own." />
               )}
-              {isEnrolled && <SupportLink prompt="Selling one?" />}
+              {isEnrolled && <SupportLink prompt="Need a change?" />}
             </>
           )}
         </QueryView>

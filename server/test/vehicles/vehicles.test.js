@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { createClient } from '../factories/clients.js';
 import { createDevice, createVehicle, VEHICLE_INPUT } from '../factories/devices.js';
 import { createStaff } from '../factories/staff.js';
@@ -78,4 +78,51 @@ it('shows staff an added vehicle with its client', async () => {
   expect(response.body.items).toMatchObject([
     { vin: VEHICLE_INPUT.vin, client: { id: client.id } },
   ]);
+});
+
+describe('staff', () => {
+  async function sendStaffRequest(method, { clientId, id }, body) {
+    const request = requestAs(await createStaff())[method];
+    return request(`/staff/clients/${clientId}/vehicles/${id}`).send(body);
+  }
+
+  it('correct the plate of a vehicle', async () => {
+    const vehicle = await createVehicle(await createClient(), VEHICLE_INPUT);
+
+    const response = await sendStaffRequest('put', vehicle, { ...VEHICLE_INPUT, plate: 'NEW-1' });
+
+    expect(response.body).toMatchObject({ id: vehicle.id, plate: 'NEW-1' });
+  });
+
+  it("cannot give a vehicle the VIN of the client's other vehicle", async () => {
+    const client = await createClient();
+    await createVehicle(client, VEHICLE_INPUT);
+
+    const response = await sendStaffRequest('put', await createVehicle(client), VEHICLE_INPUT);
+
+    expect(response.body.code).toBe('VEHICLE_EXISTS');
+  });
+
+  it('delete a vehicle that never had a device', async () => {
+    const client = await createClient();
+
+    await sendStaffRequest('delete', await createVehicle(client));
+
+    expect((await requestAs(client).get('/vehicles')).body.items).toEqual([]);
+  });
+
+  it('cannot delete a vehicle whose device was removed', async () => {
+    const { clientId, vehicleId } = await createDevice(await createClient(), { status: 'removed' });
+
+    const response = await sendStaffRequest('delete', { clientId, id: vehicleId });
+
+    expect(response.body.code).toBe('VEHICLE_HAS_DEVICE');
+  });
+
+  it.each(['put', 'delete'])("get a 404 from %s with another client's id", async (method) => {
+    const { id } = await createVehicle(await createClient());
+    const { id: clientId } = await createClient();
+
+    expect((await sendStaffRequest(method, { clientId, id }, VEHICLE_INPUT)).status).toBe(404);
+  });
 });

@@ -6,7 +6,8 @@ import { lockAccount } from '../ledger/ledger.service.js';
 import { DEEP_LINKS } from '../notifications/deepLinks.js';
 import { createNotification } from '../notifications/notifications.service.js';
 import { formatVehicleName } from '../vehicles/vehicleNames.js';
-import { clearAwaitingDevice, findVehicle } from '../vehicles/vehicles.repository.js';
+import { clearAwaitingDevice } from '../vehicles/vehicles.repository.js';
+import { assertVehicleExists } from '../vehicles/vehicles.service.js';
 import {
   findActiveDeviceInVehicle,
   findDevice,
@@ -49,9 +50,7 @@ function notifyOfDeviceChange(transaction, clientId, { title, body }) {
 /** Assigns a pending device to the vehicle. Idempotent for the same `serial`. */
 export async function addDevice(transaction, { clientId, vehicleId, serial }) {
   await lockEnrolledAccount(transaction, clientId);
-  if (!(await findVehicle(transaction, clientId, vehicleId))) {
-    throw new NotFoundError(`vehicleId=${vehicleId} does not exist`);
-  }
+  await assertVehicleExists(transaction, clientId, vehicleId);
   const activeDevice = await findActiveDeviceInVehicle(transaction, vehicleId);
   if (activeDevice && activeDevice.serial !== serial) {
     throw new ConflictError(

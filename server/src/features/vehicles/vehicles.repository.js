@@ -2,12 +2,10 @@ import { createPage } from '../../db/pagination.js';
 
 const VEHICLE_COLUMNS = 'vehicles.id, make, model, year, plate, vin';
 
-/** Resolves to null if the client already has a vehicle with `vin`. */
 export function insertVehicle(transaction, clientId, { make, model, year, plate, vin }) {
   return transaction.queryRow(
     `INSERT INTO vehicles (client_id, make, model, year, plate, vin, is_awaiting_device, created_at)
      VALUES ($1, $2, $3, $4, $5, $6, true, $7)
-     ON CONFLICT (client_id, vin) DO NOTHING
      RETURNING ${VEHICLE_COLUMNS}`,
     [clientId, make, model, year, plate, vin, new Date()],
   );
@@ -46,4 +44,16 @@ export async function clearAwaitingDevice(transaction, vehicleId) {
     'UPDATE vehicles SET is_awaiting_device = false WHERE id = $1',
     [vehicleId],
   );
+}
+
+export function updateVehicle(transaction, vehicleId, { make, model, year, plate, vin }) {
+  return transaction.queryRow(
+    `UPDATE vehicles SET make = $2, model = $3, year = $4, plate = $5, vin = $6 WHERE id = $1
+     RETURNING ${VEHICLE_COLUMNS}`,
+    [vehicleId, make, model, year, plate, vin],
+  );
+}
+
+export async function deleteVehicle(transaction, vehicleId) {
+  await transaction.executeStatement('DELETE FROM vehicles WHERE id = $1', [vehicleId]);
 }

@@ -1,8 +1,14 @@
-import { ConflictError } from '../../http/errors.js';
+import { ConflictError, NotFoundError } from '../../http/errors.js';
 import { LIMITS } from '../../limits.js';
 import { listDevices } from '../devices/devices.repository.js';
 import { lockAccount } from '../ledger/ledger.service.js';
-import { insertVehicle, listVehicles } from './vehicles.repository.js';
+import {
+  deleteVehicle,
+  findVehicle,
+  insertVehicle,
+  listVehicles,
+  updateVehicle,
+} from './vehicles.repository.js';
 
 /** Each vehicle has its newest `device`, or null. */
 export async function listVehiclesWithDevice(database, clientId) {
@@ -14,6 +20,18 @@ export async function listVehiclesWithDevice(database, clientId) {
   }));
 }
 
+export async function assertVehicleExists(database, clientId, vehicleId) {
+  if (!(await findVehicle(database, clientId, vehicleId))) {
+    throw new NotFoundError(`vehicleId=${vehicleId} does not exist`);
+  }
+}
+
+function assertVinUnused(vehicles, vin) {
+  const duplicate = vehicles.find((vehicle) => vehicle.vin === vin);
+  if (duplicate)
+    throw new ConflictError('VEHICLE_EXISTS', `vehicleId=${duplicate.id} has this vin`);
+}
+
 export function addVehicle(database, clientId, vehicleInput) {
   return database.runTransaction(async (transaction) => {
     await lockAccount(transaction, clientId);
@@ -21,8 +39,32 @@ export function addVehicle(database, clientId, vehicleInput) {
     if (vehicles.length >= LIMITS.maxVehicles) {
       throw new ConflictError('VEHICLE_LIMIT_REACHED', `vehicleCount=${vehicles.length}`);
     }
+    assertVinUnused(vehicles, vehicleInput.vin);
     const vehicle = await insertVehicle(transaction, clientId, vehicleInput);
-    if (!vehicle) throw new ConflictError('VEHICLE_EXISTS', 'client has a vehicle with this vin');
     return { ...vehicle, device: null };
+  });
+}
+
+export function correctVehicle(database, { clientId, vehicleId }, vehicleInput) {
+  return database.runTransaction(async (transaction) => {
+    await lockAccount(transaction, clientId);
+    await assertVehicleExists(transaction, clientId, vehicleId);
+    const vehicles = await listVehicles(transaction, clientId);
+    const otherVehicles = vehicles.filter((vehicle) => vehicle.id !== vehicleId);
+    assertVinUnused(otherVehicles, vehicleInput.vin);
+    return updateVehicle(transaction, vehicleId, vehicleInput);
+  });
+}
+
+/** A vehicle that ever had a device is part of the account record, so it is kept. */
+export function deleteUnusedVehicle(database, { clientId, vehicleId }) {
+  return database.runTransaction(async (transaction) => {
+    await lockAccount(transaction, clientId);
+    await assertVehicleExists(transaction, clientId, vehicleId);
+    const devices = await listDevices(transaction, clientId);
+    if (devices.some((device) => device.vehicleId === vehicleId)) {
+      throw new ConflictError('VEHICLE_HAS_DEVICE', `vehicleId=${vehicleId} has device history`);
+    }
+    await deleteVehicle(transaction, vehicleId);
   });
 }

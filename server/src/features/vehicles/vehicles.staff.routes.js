@@ -1,9 +1,12 @@
 import { z } from 'zod';
 import { createPageSchema, newestFirstQuerySchema } from '../../db/pagination.js';
-import { instantSchema } from '../../http/schemas.js';
+import { idParamsSchema, idSchema, instantSchema } from '../../http/schemas.js';
 import { clientSchema } from '../clients/clients.schemas.js';
 import { listVehiclesAwaitingDevice } from './vehicles.repository.js';
-import { vehicleSchema } from './vehicles.schemas.js';
+import { vehicleInputSchema, vehicleSchema } from './vehicles.schemas.js';
+import { correctVehicle, deleteUnusedVehicle } from './vehicles.service.js';
+
+const vehicleParamsSchema = idParamsSchema.extend({ vehicleId: idSchema });
 
 const vehicleAwaitingDeviceSchema = z
   .object({
@@ -23,5 +26,29 @@ export const vehiclesStaffRoutes = [
     query: newestFirstQuerySchema,
     response: createPageSchema(vehicleAwaitingDeviceSchema),
     handler: ({ query }, { database }) => listVehiclesAwaitingDevice(database, query),
+  },
+  {
+    method: 'put',
+    path: '/staff/clients/:id/vehicles/:vehicleId',
+    operationId: 'correctVehicle',
+    summary: "Correct a vehicle's details",
+    access: 'staff',
+    params: vehicleParamsSchema,
+    body: vehicleInputSchema,
+    response: vehicleSchema,
+    errors: { 409: ['VEHICLE_EXISTS'] },
+    handler: ({ params, body }, { database }) =>
+      correctVehicle(database, { clientId: params.id, vehicleId: params.vehicleId }, body),
+  },
+  {
+    method: 'delete',
+    path: '/staff/clients/:id/vehicles/:vehicleId',
+    operationId: 'deleteVehicle',
+    summary: 'Delete a vehicle that never had a device',
+    access: 'staff',
+    params: vehicleParamsSchema,
+    errors: { 409: ['VEHICLE_HAS_DEVICE'] },
+    handler: ({ params }, { database }) =>
+      deleteUnusedVehicle(database, { clientId: params.id, vehicleId: params.vehicleId }),
   },
 ];
