@@ -1,6 +1,7 @@
 import { createId, createPage, getDateFromToday, getInstantFromNow } from '../fixtureValues.js';
 
-const DAYS_SERVED = 49;
+const DAYS_SINCE_INSTALLATION = 49;
+const DAYS_SERVED = DAYS_SINCE_INSTALLATION + 1;
 const DAYS_REMAINING = 131;
 const RECORD_ID = createId(701);
 
@@ -15,7 +16,7 @@ const VEHICLE = {
 
 function createProgramTerm() {
   const dates = {
-    startDate: getDateFromToday(-DAYS_SERVED),
+    startDate: getDateFromToday(-DAYS_SINCE_INSTALLATION),
     endDate: getDateFromToday(DAYS_REMAINING),
   };
   return {
@@ -42,7 +43,7 @@ function createProgramTerm() {
         kind: 'set',
         summary: 'Term set to 6 months',
         reason: 'As stated in the court order',
-        createdAt: getInstantFromNow(-DAYS_SERVED, 'day'),
+        createdAt: getInstantFromNow(-DAYS_SINCE_INSTALLATION, 'day'),
       },
     ],
   };
@@ -58,7 +59,7 @@ export function createFixtures() {
         vehicleId: VEHICLE.id,
         serial: 'SA-204817',
         status: 'active',
-        installedAt: getInstantFromNow(-DAYS_SERVED, 'day'),
+        installedAt: getInstantFromNow(-DAYS_SINCE_INSTALLATION, 'day'),
         removedAt: null,
         vehicle: VEHICLE,
       },

@@ -22,7 +22,7 @@ async function renderProgram(termOverrides) {
 describe('the term', () => {
   it.each([
     ['days to go', '131'],
-    ['days served', '49 of 180'],
+    ['days served', '50 of 181'],
     ['estimated remaining cost', '$406.00'],
   ])('shows the %s while it is running', async (figureName, expectedText) => {
     await renderProgram();

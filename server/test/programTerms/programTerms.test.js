@@ -30,10 +30,10 @@ describe('progress', () => {
   });
 
   it.each([
-    ['2026-11-20T15:00:00Z', 'upcoming', 0, 180],
-    ['2027-01-09T15:00:00Z', 'running', 49, 131],
-    ['2027-05-21T03:59:00Z', 'running', 180, 0],
-    ['2027-05-21T04:00:00Z', 'ended', 180, 0],
+    ['2026-11-20T15:00:00Z', 'upcoming', 0, 181],
+    ['2027-01-09T15:00:00Z', 'running', 50, 131],
+    ['2027-05-21T03:59:00Z', 'running', 181, 0],
+    ['2027-05-21T04:00:00Z', 'ended', 181, 0],
   ])('at %s is %s with %i days served', async (now, status, daysServed, daysRemaining) => {
     setTime(now);
     const client = await createClient();
@@ -48,7 +48,7 @@ describe('progress', () => {
 
     expect(await getTerm(client)).toMatchObject({
       status: 'indefinite',
-      daysServed: 51,
+      daysServed: 52,
       daysRemaining: null,
     });
   });
@@ -58,7 +58,7 @@ describe('progress', () => {
     await createDevice(client, { status: 'removed', removedAt: '2026-12-01T15:00:00Z' });
     await createProgramTerm(client, { ...TERM, endDate: null });
 
-    expect(await getTerm(client)).toMatchObject({ daysServed: 10, removalDate: '2026-12-01' });
+    expect(await getTerm(client)).toMatchObject({ daysServed: 11, removalDate: '2026-12-01' });
   });
 });
 

@@ -1,17 +1,17 @@
 import { addDays, addMonths, formatDate } from '../../utils/dates.js';
-import { countUnitsBetween } from './termProgress.js';
+import { countDaysInRange, countUnitsBetween } from './termProgress.js';
 
 function formatUnits(count, unit) {
   return count.toLocaleString('en-US', { style: 'unit', unit, unitDisplay: 'long' });
 }
 
-/** `6 months` for a whole number of months, otherwise `45 days`. Both dates are included. */
+/** `6 months` for a whole number of months, otherwise `45 days`. */
 function formatTermLength({ startDate, endDate }) {
   const dayAfterEnd = addDays(endDate, 1);
   const monthCount = countUnitsBetween('months', startDate, dayAfterEnd);
   return [endDate, dayAfterEnd].includes(addMonths(startDate, monthCount))
     ? formatUnits(monthCount, 'month')
-    : formatUnits(countUnitsBetween('days', startDate, dayAfterEnd), 'day');
+    : formatUnits(countDaysInRange(startDate, endDate), 'day');
 }
 
 /** Returns the `kind` of a change and its `summary` in the client's words. */

@@ -6,8 +6,9 @@ export function countUnitsBetween(unit, fromDate, toDate) {
   return Math.floor(to.diff(from, unit).get(unit));
 }
 
-function countDaysUntil(fromDate, toDate) {
-  return Math.max(countUnitsBetween('days', fromDate, toDate), 0);
+/** Both dates are included. Zero if `toDate` precedes `fromDate`. */
+export function countDaysInRange(fromDate, toDate) {
+  return Math.max(countUnitsBetween('days', fromDate, toDate) + 1, 0);
 }
 
 function getTermStatus({ startDate, endDate }, today) {
@@ -16,7 +17,7 @@ function getTermStatus({ startDate, endDate }, today) {
   return today > endDate ? 'ended' : 'running';
 }
 
-/** Days stop counting as served at the end date, or at `removalDate` if that is earlier. */
+/** Today counts as served. Counting stops at the end date, or at an earlier `removalDate`. */
 export function getTermProgress(term, { today, removalDate }) {
   if (!term) {
     return {
@@ -30,13 +31,13 @@ export function getTermProgress(term, { today, removalDate }) {
   }
   const { startDate, endDate } = term;
   const [servedUntilDate] = [today, endDate, removalDate].filter(Boolean).sort();
-  const totalDays = endDate && countDaysUntil(startDate, endDate);
+  const totalDays = endDate && countDaysInRange(startDate, endDate);
   return {
     status: getTermStatus(term, today),
     startDate,
     endDate,
     totalDays,
-    daysServed: countDaysUntil(startDate, servedUntilDate),
-    daysRemaining: endDate && Math.min(countDaysUntil(today, endDate), totalDays),
+    daysServed: countDaysInRange(startDate, servedUntilDate),
+    daysRemaining: endDate && Math.max(totalDays - countDaysInRange(startDate, today), 0),
   };
 }
