@@ -21,13 +21,13 @@ export function getReminderWarning({ startsAt, reminderChannels, reminderLeads }
   if (reminderChannels.length === 0)
     return "Reminders are off, so we won't remind you of this visit.";
   if (reminderLeads.some((leadMinutes) => isLeadInFuture(startsAt, leadMinutes, now))) return null;
-  return 'Your visit is less than a day away. Choose "2 hours before" to get a reminder.';
+  return 'Your visit is less than a day away. Turn on the 2-hour reminder to hear from us before it.';
 }
 
 /** Explains why `channel` cannot reach the client yet. Otherwise returns null. */
-export function getChannelWarning({ reminderPhone, isSmsStopped }, channel) {
-  if (channel === 'email') return null;
-  if (!reminderPhone) return 'Starts once you submit your enrolment';
+export function getChannelWarning({ reminderChannels, reminderPhone, isSmsStopped }, channel) {
+  const needsPhone = channel !== 'email' && reminderChannels.includes(channel);
+  if (needsPhone && !reminderPhone) return 'Starts once you submit your enrolment';
   if (channel === 'sms' && isSmsStopped) return 'Texts are stopped. Reply START to our last text.';
   return null;
 }

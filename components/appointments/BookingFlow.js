@@ -73,11 +73,12 @@ export default function BookingFlow({
     });
   }
 
-  if (appointment && getAppointmentPhase(appointment, now) !== 'changeable') {
+  const phase = appointment && getAppointmentPhase(appointment, now);
+  if (phase && phase !== 'changeable') {
     return (
       <ScreenLayout header={header} footer={secondaryAction}>
         <AppointmentCard appointment={appointment} />
-        <PhaseNotice phase="locked" centre={appointment.centre} />
+        <PhaseNotice phase={phase} centre={appointment.centre} />
       </ScreenLayout>
     );
   }

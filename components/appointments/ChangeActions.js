@@ -52,7 +52,7 @@ export default function ChangeActions({ appointment }) {
         onClose={() => setIsConfirmOpen(false)}
         icon="calendar-clear-outline"
         title="Cancel this appointment?"
-        message={`${formatVisitTime(appointment)} goes to someone else. If you have a deadline to meet, reschedule instead.`}
+        message={`You'll give up ${formatVisitTime(appointment)}. If you have a deadline to meet, reschedule instead.`}
         confirmLabel="Yes, cancel it"
         cancelLabel="Keep appointment"
         mutation={cancelMutation}

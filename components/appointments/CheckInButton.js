@@ -11,7 +11,8 @@ export default function CheckInButton({ appointment, now, onCheckedIn }) {
   const { id, checkInOpensAt } = appointment;
 
   if (!hasPassed(checkInOpensAt, now)) {
-    const format = countDaysUntil(checkInOpensAt, now) === 0 ? '[at] h:mm A' : 'MMM D, h:mm A';
+    const format =
+      countDaysUntil(checkInOpensAt, now) === 0 ? '[at] h:mm\u00A0A' : 'MMM D, h:mm\u00A0A';
     return (
       <Button label={`Check-in opens ${formatCentreTime(checkInOpensAt, format)}`} isDisabled />
     );

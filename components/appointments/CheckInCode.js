@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { COLORS, SPACING } from '../../styles/tokens';
@@ -10,9 +10,11 @@ import PageIntro from '../common/PageIntro';
 import Tag from '../common/Tag';
 import VisitPass from './VisitPass';
 
-const QR_CODE_SIZE = 180;
+// Below this window height, the title and a full-size QR code push the digits off the screen.
+const MIN_FULL_LAYOUT_HEIGHT = 720;
 
 export default function CheckInCode({ appointment, now }) {
+  const isCompact = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
   const { checkInCode, checkedInAt } = appointment;
   const codeLabel = `Check-in code ${spellCode(checkInCode)}`;
   useAnnouncement(`You're checked in. ${codeLabel}`);
@@ -25,16 +27,16 @@ export default function CheckInCode({ appointment, now }) {
         icon="checkmark-circle"
         style={styles.tag}
       />
-      <PageIntro title="Show this at the desk" isCentered />
+      {!isCompact && <PageIntro title="Show this at the desk" isCentered />}
       <VisitPass appointment={appointment} now={now}>
         <View accessible role="img" aria-label="Check-in QR code" style={styles.quietZone}>
-          <QRCode value={checkInCode} size={QR_CODE_SIZE} color={COLORS.navy} />
+          <QRCode value={checkInCode} size={isCompact ? 120 : 180} color={COLORS.navy} />
         </View>
         <AppText variant="amount" aria-label={codeLabel} style={styles.code}>
           {formatCode(checkInCode)}
         </AppText>
       </VisitPass>
-      <Notice message="Have your licence and vehicle keys ready." />
+      <Notice message="Have this code, your licence and your vehicle keys ready for the desk." />
     </>
   );
 }

@@ -36,7 +36,8 @@ export default function ReminderSettings({ appointment }) {
   const reminderChannels = offeredChannels.filter((channel) =>
     settings.reminderChannels.includes(channel),
   );
-  const warning = getReminderWarning({ ...appointment, reminderChannels, reminderLeads }, now);
+  const displayedAppointment = { ...appointment, reminderChannels, reminderLeads };
+  const warning = getReminderWarning(displayedAppointment, now);
 
   function saveSettings(changes) {
     saveMutation.mutate({
@@ -69,7 +70,7 @@ export default function ReminderSettings({ appointment }) {
             key={channel}
             leading={<Icon name={CHANNELS[channel].icon} size={22} color={COLORS.textSecondary} />}
             title={CHANNELS[channel].title}
-            subtitle={getChannelWarning(appointment, channel)}
+            subtitle={getChannelWarning(displayedAppointment, channel)}
             subtitleColor={VARIANTS.warning.color}
             isOn={reminderChannels.includes(channel)}
             isDisabled={isOffline}

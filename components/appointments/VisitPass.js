@@ -25,7 +25,7 @@ export default function VisitPass({ appointment, now, children }) {
         <AppText variant="section" color={COLORS.onDark}>
           {`${formatRelativeDay(startsAt, now)}, ${time} ${timeZoneLabel}`}
         </AppText>
-        <AppText color={COLORS.onDarkSecondary}>
+        <AppText color={COLORS.onDarkSecondary} numberOfLines={2}>
           {joinDetails(centre.name, client && formatFullName(client))}
         </AppText>
       </NavyGradient>

@@ -14,7 +14,7 @@ function describeCurrentVisit(appointment, isRescheduleRequested) {
   const visit = `${formatVisitTime(appointment)} at ${appointment.centre.name}`;
   return isRescheduleRequested
     ? `You keep ${visit} until you confirm a new time.`
-    : `You already have a visit on ${visit}. Choose a time to move it.`;
+    : `Your ${appointment.service} is already booked for ${visit}. You can have one visit at a time, so choosing a time here moves it.`;
 }
 
 /** A client has at most one upcoming appointment, so with one this screen reschedules it. */

@@ -24,7 +24,7 @@ const CONTENT_BUILDERS = {
   }),
   rescheduled: (appointment) => ({
     title: 'Appointment rescheduled',
-    body: `Your ${appointment.service} is now on ${describeBooking(appointment)}`,
+    body: `Your ${appointment.service} is now on ${describeBooking(appointment)} Remember to update your calendar.`,
   }),
   cancelled: (appointment) => ({
     title: 'Appointment cancelled',
