@@ -17,7 +17,7 @@ export const ROUTES = {
   UNLOCK_CODE: 'UnlockCode', // { unlockCodeId }
   UNLOCK_HISTORY: 'UnlockHistory',
   PAYMENT_METHODS: 'PaymentMethods',
-  AUTOPAY: 'Autopay',
+  AUTOPAY: 'Autopay', // { replacedMethodId? }
   BALANCE: 'Balance',
   ENROLMENT: 'Enrolment', // { step? }
   DOCUMENTS: 'Documents',
