@@ -12,7 +12,7 @@ export const ROUTES = {
   ACCOUNT: 'Account',
 
   MAKE_PAYMENT: 'MakePayment',
-  PAYMENT: 'Payment', // { paymentId }
+  PAYMENT: 'Payment', // { paymentId, isEarlierPayment? }
   BUY_UNLOCK_CODE: 'BuyUnlockCode',
   UNLOCK_CODE: 'UnlockCode', // { unlockCodeId }
   UNLOCK_HISTORY: 'UnlockHistory',

@@ -1,6 +1,10 @@
 import { notifyManager, timeoutManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import NativeFormData from 'react-native/Libraries/Network/FormData';
+
+// axios reads this global when it loads.
+global.FormData = NativeFormData;
 
 // React Native's Animated then finishes at once, instead of updating state outside act().
 Object.defineProperty(Platform, 'isDisableAnimations', { value: true });

@@ -9,7 +9,6 @@ import {
   userEvent,
   waitFor,
 } from '@testing-library/react-native';
-import NativeFormData from 'react-native/Libraries/Network/FormData';
 import { httpClient } from '../api/httpClient';
 import App from '../App';
 import { ROUTES } from '../constants/routes';
@@ -35,7 +34,6 @@ export const user = userEvent.setup();
 const networkListeners = new Set();
 let networkState;
 
-global.FormData = NativeFormData;
 httpClient.defaults.adapter = sendNodeRequest;
 
 beforeEach(async () => {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { ROUTES } from '../../constants/routes';
+import ListRow from '../common/ListRow';
 import Notice from '../common/Notice';
 import RowGroup from '../common/RowGroup';
 import BalanceHero from './BalanceHero';
@@ -31,6 +32,13 @@ export default function AccountOverview({ home }) {
       <NextSteps home={home} />
       <RowGroup>
         <NextAppointmentRow appointment={home.nextAppointment} />
+        <ListRow
+          icon="speedometer-outline"
+          variant="warning"
+          title="Your program"
+          subtitle="Progress, costs and account record"
+          onPress={() => navigation.navigate(ROUTES.PROGRAM)}
+        />
       </RowGroup>
     </>
   );
