@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import * as SplashScreen from 'expo-splash-screen';
+import BackgroundQueries from '../components/BackgroundQueries';
 import PushListener from '../components/inbox/PushListener';
 import { ROUTES } from '../constants/routes';
 import { DocumentUploadProvider } from '../context/DocumentUploadContext';
@@ -48,6 +49,7 @@ function SignedInStack() {
               <Stack.Screen key={name} name={name} component={component} />
             ))}
           </Stack.Navigator>
+          <BackgroundQueries />
           <PushListener />
         </BottomSheetModalProvider>
       </DocumentUploadProvider>

@@ -7,6 +7,7 @@ import ScreenLayout from '../../components/common/ScreenLayout';
 import Skeleton from '../../components/common/Skeleton';
 import TabHeader from '../../components/common/TabHeader';
 import { ROUTES } from '../../constants/routes';
+import { useAccountSummaries } from '../../hooks/useAccountSummaries';
 import { useHome } from '../../hooks/useHome';
 
 const RECORD_ROWS = [
@@ -34,7 +35,12 @@ const SETTINGS_ROWS = [
 
 export default function AccountScreen({ navigation }) {
   const homeQuery = useHome();
-  const subtitlesByRoute = {};
+  const summaries = useAccountSummaries();
+  const subtitlesByRoute = {
+    [ROUTES.PROGRAM]: summaries.program,
+    [ROUTES.VEHICLES]: summaries.vehicles,
+    [ROUTES.DOCUMENTS]: summaries.documents,
+  };
 
   function renderRow({ route, ...rowProps }) {
     return (
