@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { ROUTES } from '../../constants/routes';
 import { useHome } from '../../hooks/useHome';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { openDirections } from '../../services/externalLinks';
 import { getBookingOption } from '../../utils/centres';
 import Button from '../common/Button';
 
 export default function CentreActions({ centre }) {
   const navigation = useNavigation();
+  const isOffline = useIsOffline();
   const booking = getBookingOption(centre, useHome().data?.client.state);
 
   return (
@@ -19,7 +21,7 @@ export default function CentreActions({ centre }) {
         onPress={() => openDirections(centre)}
         style={styles.button}
       />
-      {booking.label && (
+      {booking.label && !isOffline && (
         <Button
           label={booking.label}
           isCompact

@@ -12,8 +12,8 @@ import Touchable from '../common/Touchable';
 export default function CentreCard({ centre, now, onPress, children }) {
   const { isOpen, label: openingLabel } = getOpeningStatus(centre, now);
   const distance = centre.distanceKm === undefined ? null : formatDistance(centre.distanceKm);
-  const serviceLabels = centre.services.map((service) => SERVICE_LABELS[service]);
-  const spokenParts = [centre.name, distance, centre.addressText, openingLabel, ...serviceLabels];
+  const services = centre.services.map((service) => SERVICE_LABELS[service]).join(', ');
+  const spokenParts = [centre.name, distance, centre.addressText, openingLabel, services];
 
   return (
     <Card style={styles.card}>
@@ -35,9 +35,7 @@ export default function CentreCard({ centre, now, onPress, children }) {
         <AppText variant="caption">{centre.addressText}</AppText>
         <View style={styles.tags}>
           <Tag label={openingLabel} variant={isOpen ? 'success' : 'warning'} />
-          {serviceLabels.map((label) => (
-            <Tag key={label} label={label} />
-          ))}
+          <Tag label={services} />
         </View>
       </Touchable>
       {children && <View style={styles.actions}>{children}</View>}

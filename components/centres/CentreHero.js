@@ -12,22 +12,27 @@ import Tag from '../common/Tag';
 const OPEN_TAG = { variant: 'onDark', icon: 'checkmark-circle', iconColor: COLORS.onDarkSuccess };
 const CLOSED_TAG = { variant: 'accentOnDark', icon: 'time' };
 
+function describeDistance(origin, centre) {
+  const distance = formatDistance(getDistanceKm(origin, centre));
+  return origin.postcode ? `${distance} from ${origin.postcode}` : `${distance} away`;
+}
+
 export default function CentreHero({ centre, now }) {
   const origin = useSearchOrigin();
   const { isOpen, label: openingLabel } = getOpeningStatus(centre, now);
+  const addressLines = centre.addressText.replace(', ', '\n');
   const statusLabel = isOpen ? 'Open now' : 'Closed now';
 
   return (
     <HeroCard
-      label={origin ? `${formatDistance(getDistanceKm(origin, centre))} away` : statusLabel}
+      label={origin ? describeDistance(origin, centre) : statusLabel}
       tag={<Tag label={openingLabel} {...(isOpen ? OPEN_TAG : CLOSED_TAG)} />}
       title={centre.name}
-      description={`${centre.addressText}\n${formatPhoneNumber(centre.phone)}`}
+      description={`${addressLines}\n${formatPhoneNumber(centre.phone)}`}
     >
       <ButtonRow>
         <Button
           label="Get directions"
-          icon="navigate-outline"
           variant="primaryOnDark"
           isCompact
           onPress={() => openDirections(centre)}

@@ -76,7 +76,7 @@ export default function PlayerFrame(playerProps) {
       <PlayerMessage
         icon="cloud-offline-outline"
         title="Videos need a connection"
-        message="We'll pick up where you left off when you're back online."
+        message="Reconnect to pick up where you left off."
       />
     );
   }

@@ -1,3 +1,3 @@
 export const CENTRES_ERROR_MESSAGES = {
-  POSTCODE_UNKNOWN: "We couldn't find that postcode. Check all 5 digits.",
+  POSTCODE_UNKNOWN: "We couldn't find that postcode.",
 };

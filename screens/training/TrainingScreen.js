@@ -27,8 +27,8 @@ function TrainingContent({ videos, onOpenVideo }) {
       ) : (
         <HeroCard
           label="Training complete"
-          title="You've watched every video"
-          description="They stay here for whenever you need a reminder."
+          title="All videos watched"
+          description="Come back for a reminder any time."
         />
       )}
       <SectionHeader title="All videos" detail={describeTrainingProgress(videos)} />
