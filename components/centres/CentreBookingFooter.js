@@ -16,7 +16,7 @@ function NextAvailability({ centreId, now }) {
   const slot = slots.find(
     ({ startsAt, booked, capacity }) => booked < capacity && !hasPassed(startsAt, now),
   );
-  if (!slot) return <Footnote text="No open times right now. Call the centre to ask." />;
+  if (!slot) return <Footnote text="No open times. Call the centre to ask." />;
   const startTime = formatCentreTime(slot.startsAt, DATE_FORMATS.weekdayTime);
   return <Footnote text={`Earliest: ${startTime} ${slot.timeZoneLabel}`} />;
 }

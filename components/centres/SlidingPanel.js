@@ -12,6 +12,7 @@ const VELOCITY_PROJECTION_SECONDS = 0.15;
 export default function SlidingPanel({ travel, children }) {
   const [isRaised, setIsRaised] = useState(false);
   const offset = useSharedValue(0);
+  const wasDragged = useSharedValue(false);
   const offsetStyle = useAnimatedStyle(() => ({ marginTop: travel - offset.get() }));
 
   function snapPanel(shouldRaise) {
@@ -19,7 +20,15 @@ export default function SlidingPanel({ travel, children }) {
     offset.set(withTiming(shouldRaise ? travel : 0));
   }
 
+  // The handle follows the pointer, so releasing a drag can also complete a press.
+  function handlePress() {
+    if (!wasDragged.get()) snapPanel(!isRaised);
+    wasDragged.set(false);
+  }
+
   const dragGesture = Gesture.Pan()
+    .onBegin(() => wasDragged.set(false))
+    .onStart(() => wasDragged.set(true))
     .onChange(({ changeY }) => offset.set(Math.min(Math.max(offset.get() - changeY, 0), travel)))
     .onEnd(({ velocityY }) => {
       const projectedOffset = offset.get() - velocityY * VELOCITY_PROJECTION_SECONDS;
@@ -32,7 +41,7 @@ export default function SlidingPanel({ travel, children }) {
         <View collapsable={false} style={styles.handleArea}>
           <Touchable
             aria-label={isRaised ? 'Show the map' : 'Expand the list'}
-            onPress={() => snapPanel(!isRaised)}
+            onPress={handlePress}
             style={styles.handle}
           >
             <View style={styles.indicator} />

@@ -16,7 +16,7 @@ export default function WatchProgressCard({ video }) {
           icon="checkmark-circle"
           variant="success"
           title="Completed"
-          subtitle="You can watch it again at any time."
+          subtitle="Watch it again any time."
         />
       ) : (
         <ListRow

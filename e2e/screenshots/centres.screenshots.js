@@ -76,6 +76,14 @@ test('centres, location denied', async ({ app, page, sample, captureScreen }) =>
   await captureScreen('centres-details-no-slots');
 });
 
+test('centres, no position available', async ({ app, context, captureScreen }) => {
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation(null);
+  await openCentresAs(app, 'installed');
+  await expect(app.getText('Find me again')).toBeVisible();
+  await captureScreen('centres-position-unavailable');
+});
+
 test('centres, empty', async ({ app, page, server, captureScreen }) => {
   await page.route(`${server.apiUrl}/centres`, (route) => route.fulfill({ json: { items: [] } }));
   await denyLocation(page);
