@@ -32,14 +32,20 @@ function computeUtcOffsets(timeZone, year) {
 }
 
 /**
- * The offsets of `timeZone` in this year and the next. The app has no reliable time zone data, and
+ * The offsets of `timeZone` in `year` and the next. The app has no reliable time zone data, and
  * needs these to tell a centre's local time offline, across a daylight saving change too.
  */
-export function listUtcOffsets(timeZone) {
-  const year = new Date().getUTCFullYear();
+export function listUtcOffsets(timeZone, year = new Date().getUTCFullYear()) {
   const cacheKey = `${timeZone} ${year}`;
   if (!offsetsByZoneAndYear.has(cacheKey)) {
     offsetsByZoneAndYear.set(cacheKey, computeUtcOffsets(timeZone, year));
   }
   return offsetsByZoneAndYear.get(cacheKey);
+}
+
+/** The offset in effect at the Date `instant`. */
+export function getUtcOffset(timeZone, instant) {
+  const isoInstant = instant.toISOString();
+  const utcOffsets = listUtcOffsets(timeZone, instant.getUTCFullYear());
+  return utcOffsets.findLast(({ startsAt }) => startsAt <= isoInstant);
 }

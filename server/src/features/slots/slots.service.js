@@ -1,7 +1,8 @@
 import { createSinglePage } from '../../db/pagination.js';
 import { ConflictError, NotFoundError } from '../../http/errors.js';
-import { formatZonedInstant, getTimeZoneLabel } from '../../utils/dates.js';
+import { formatZonedInstant } from '../../utils/dates.js';
 import { getCentre } from '../centres/centres.service.js';
+import { getUtcOffset } from '../centres/utcOffsets.js';
 import {
   findSlot,
   insertSlots,
@@ -13,12 +14,14 @@ import {
 
 export const MAX_LISTED_SLOTS = 500;
 
+// A reply holds hundreds of slots, and an Intl time zone lookup for each would dominate its cost.
 function formatSlot(slot, { timeZone }) {
+  const { offsetMinutes, label } = getUtcOffset(timeZone, slot.startsAt);
   return {
     ...slot,
-    startsAt: formatZonedInstant(slot.startsAt, timeZone),
-    endsAt: formatZonedInstant(slot.endsAt, timeZone),
-    timeZoneLabel: getTimeZoneLabel(slot.startsAt, timeZone),
+    startsAt: formatZonedInstant(slot.startsAt, offsetMinutes),
+    endsAt: formatZonedInstant(slot.endsAt, offsetMinutes),
+    timeZoneLabel: label,
   };
 }
 
