@@ -1,16 +1,13 @@
 import { useEffect, useState } from 'react';
 
-/** Becomes true `durationMs` after the component mounts, or after `startedAt` if that is earlier. */
-export function useHasElapsed(durationMs, startedAt) {
-  const [remainingMs] = useState(() =>
-    startedAt ? durationMs - Math.max(0, Date.now() - new Date(startedAt)) : durationMs,
-  );
-  const [hasElapsed, setHasElapsed] = useState(remainingMs <= 0);
+/** Becomes true `durationMs` after the component mounts. */
+export function useHasElapsed(durationMs) {
+  const [hasElapsed, setHasElapsed] = useState(false);
 
   useEffect(() => {
-    const timeoutId = setTimeout(() => setHasElapsed(true), Math.max(0, remainingMs));
+    const timeoutId = setTimeout(() => setHasElapsed(true), durationMs);
     return () => clearTimeout(timeoutId);
-  }, [remainingMs]);
+  }, [durationMs]);
 
   return hasElapsed;
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { formatCents } from '../utils/money';
-import { getAmountError, parseAmountCents } from '../utils/paymentAmount';
+import { addCurrencySymbol, getAmountError, parseAmountCents } from '../utils/paymentAmount';
 
 /** The state of the amount field, which follows the balance until it is edited. */
 export function usePaymentAmount(account, minPaymentCents) {
@@ -12,7 +12,7 @@ export function usePaymentAmount(account, minPaymentCents) {
     text,
     cents,
     error: getAmountError(cents, account, minPaymentCents),
-    setText: setTypedText,
+    setText: (nextText) => setTypedText(addCurrencySymbol(nextText, account.currency)),
     setCents: (nextCents) => setTypedText(formatCents(nextCents, account.currency)),
   };
 }

@@ -8,9 +8,17 @@ const AMOUNT_PATTERNS = [
   /^([1-9]\d{0,2}(?:\.\d{3})+),(\d{0,2})$/, // 1.250,00
 ];
 
+function getCurrencySymbol(currency) {
+  return formatCents(0, currency).replace(/[\d.\s]/g, '');
+}
+
 function removeCurrencySymbol(text, currency) {
-  const symbol = formatCents(0, currency).replace(/[\d.\s]/g, '');
-  return text.normalize('NFKC').replace(/\s/g, '').replace(symbol, '');
+  return text.normalize('NFKC').replace(/\s/g, '').replace(getCurrencySymbol(currency), '');
+}
+
+/** Prefixes typed text with the symbol, which the numeric keypad has no key for. */
+export function addCurrencySymbol(text, currency) {
+  return /^[\d.,]+$/.test(text) ? getCurrencySymbol(currency) + text : text;
 }
 
 /** Parses an amount as people type it, without floating-point arithmetic. Null if it is not one. */

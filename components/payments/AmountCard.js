@@ -13,7 +13,7 @@ function listPresets({ balanceCents, pastDueCents }, minPaymentCents) {
   const isPartlyPastDue = pastDueCents >= minPaymentCents && pastDueCents < balanceCents;
   return [
     { label: 'Full balance', cents: balanceCents },
-    ...(isPartlyPastDue ? [{ label: 'Overdue only', cents: pastDueCents }] : []),
+    ...(isPartlyPastDue ? [{ label: 'Overdue', cents: pastDueCents }] : []),
   ];
 }
 
@@ -34,7 +34,7 @@ export default function AmountCard({ amount, account, minPaymentCents }) {
 
   function handleBlur() {
     setIsFocused(false);
-    if (!amount.error) amount.setCents(amount.cents);
+    if (amount.cents !== null) amount.setCents(amount.cents);
   }
 
   function selectPreset({ cents }) {
@@ -87,7 +87,7 @@ export default function AmountCard({ amount, account, minPaymentCents }) {
           />
         ))}
         <Chip
-          label="Other amount"
+          label={presets.length > 1 ? 'Other' : 'Other amount'}
           isSelected={isOtherAmount}
           onPress={selectOtherAmount}
           style={styles.chip}

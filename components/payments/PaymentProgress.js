@@ -36,9 +36,10 @@ function describeProgress({ isSlow, isOffline }) {
  * @param {import('react').ReactNode} [props.action] A button above "Back to Home".
  */
 export default function PaymentProgress({ payment, currency, action, children }) {
-  const isSlow = useHasElapsed(SLOW_PAYMENT_MS, payment.createdAt);
-  const isOffline = useIsOffline();
   const isRecorded = payment.id !== undefined;
+  // The server replies `pending` only after the processor has given it no result.
+  const isSlow = useHasElapsed(SLOW_PAYMENT_MS) || isRecorded;
+  const isOffline = useIsOffline();
   const title = isSlow ? 'Still working' : 'Sending your payment';
   useAnnouncement(title);
 
@@ -55,6 +56,7 @@ export default function PaymentProgress({ payment, currency, action, children })
       }
     >
       {children}
+      <View style={styles.spacer} />
       <View style={styles.summary}>
         <ProgressRing />
         <PageIntro title={title} isCentered>
@@ -80,13 +82,12 @@ export default function PaymentProgress({ payment, currency, action, children })
 }
 
 const styles = StyleSheet.create({
+  spacer: { flexGrow: 1, maxHeight: 56 },
   summary: {
-    flexGrow: 1,
     maxWidth: 300,
     alignSelf: 'center',
     alignItems: 'center',
-    justifyContent: 'center',
     gap: SPACING.gutter,
-    paddingVertical: SPACING.sm,
+    paddingBottom: SPACING.md,
   },
 });

@@ -1,5 +1,5 @@
 import { formatCents } from '../money';
-import { getAmountError, parseAmountCents } from '../paymentAmount';
+import { addCurrencySymbol, getAmountError, parseAmountCents } from '../paymentAmount';
 
 it.each([
   ['8.20', 820],
@@ -25,6 +25,14 @@ it.each(['1,2,5', '', '$', '.', '-5', '8.205', '0,500', '1e3', 'fifty', '€50']
 
 it.each(['USD', 'CAD', 'EUR', 'CHF'])('parses an amount formatted in %s', (currency) => {
   expect(parseAmountCents(formatCents(123456, currency), currency)).toBe(123456);
+});
+
+it.each([
+  ['2', '$2'],
+  ['$25', '$25'],
+  ['', ''],
+])('displays the typed text %j as %j', (text, expectedText) => {
+  expect(addCurrencySymbol(text, 'USD')).toBe(expectedText);
 });
 
 it.each([

@@ -86,7 +86,7 @@ describe('the form', () => {
     Object.assign(fakeApi.store.account, { pastDueCents: 2000, compliance: 'overdue' });
     await renderForm();
 
-    await user.press(await screen.findByRole('radio', { name: 'Overdue only' }));
+    await user.press(await screen.findByRole('radio', { name: 'Overdue' }));
 
     expect(screen.getByRole('button', { name: 'Pay $20.00' })).toBeOnTheScreen();
   });
