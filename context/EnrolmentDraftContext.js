@@ -29,6 +29,8 @@ function useDraftSync(onSynced) {
     scope: { id: 'enrolmentDraft' },
     meta: { skipsInvalidation: true },
     async onSuccess(serverDraft, syncedChanges) {
+      // A reply that arrives after sign-out must not return the draft to the cache.
+      if (queryClient.getQueryData(DRAFT_QUERY_KEY)?.clientId !== serverDraft.clientId) return;
       await queryClient.cancelQueries({ queryKey: DRAFT_QUERY_KEY });
       queryClient.setQueryData(DRAFT_QUERY_KEY, serverDraft);
       onSynced(syncedChanges);
@@ -70,12 +72,13 @@ export function EnrolmentDraftProvider({ children }) {
     setChanges((current) => omitSyncedChanges(current, syncedChanges)),
   );
 
+  const canSync = isProspect && Boolean(serverDraft) && !isOffline && !isPending;
   useEffect(() => {
-    if (!isProspect || !hasChanges || isOffline || isPending) return undefined;
+    if (!canSync || !hasChanges) return undefined;
     const delayMs = hasSyncFailed ? SYNC_RETRY_DELAY_MS : SYNC_DEBOUNCE_MS;
     const timeoutId = setTimeout(() => mutate(changes), delayMs);
     return () => clearTimeout(timeoutId);
-  }, [isProspect, hasChanges, isOffline, isPending, hasSyncFailed, changes, mutate]);
+  }, [canSync, hasChanges, hasSyncFailed, changes, mutate]);
 
   // The enrolment was submitted on another phone, so these changes can never be sent.
   useEffect(() => {

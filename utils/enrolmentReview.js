@@ -6,6 +6,8 @@ import { createPersonalDetailsFormSchema } from './personalDetailsForm';
 import { formatFullName, formatVehicleName, joinDetails } from './text';
 import { vehicleFormSchema } from './vehicleForm';
 
+const INVALID_FORM_SUMMARY = { isComplete: false, text: 'Some details are missing or need a fix' };
+
 /** The `documentTypes` that are missing or rejected. */
 export function listOutstandingTypes(documents, documentTypes) {
   return documentTypes.filter((type) =>
@@ -15,14 +17,14 @@ export function listOutstandingTypes(documents, documentTypes) {
 
 function summarizePersonalDetails(draft, country) {
   const details = createPersonalDetailsFormSchema(country).safeParse(draft).data;
-  if (!details) return { isComplete: false, text: 'Some details are missing or need a fix' };
-  const text = joinDetails(formatFullName(details), formatDate(details.dob), details.licenceNumber);
-  return { isComplete: true, text };
+  if (!details) return INVALID_FORM_SUMMARY;
+  const identity = joinDetails(formatFullName(details), formatDate(details.dob));
+  return { isComplete: true, text: `${identity}\nLicence ${details.licenceNumber}` };
 }
 
 function summarizeVehicle(draft) {
   const vehicle = vehicleFormSchema.safeParse(draft).data;
-  if (!vehicle) return { isComplete: false, text: 'Check the make, model, year, plate and VIN' };
+  if (!vehicle) return INVALID_FORM_SUMMARY;
   return { isComplete: true, text: joinDetails(formatVehicleName(vehicle), vehicle.plate) };
 }
 
@@ -36,8 +38,7 @@ function summarizeDocuments(documents, documentTypes, completeText) {
 
 function summarizeAppointment(appointment) {
   if (!appointment) return { isComplete: false, text: 'Choose a centre and a time' };
-  const text = joinDetails(formatVisitTime(appointment), appointment.centre.name);
-  return { isComplete: true, text };
+  return { isComplete: true, text: `${formatVisitTime(appointment)}\n${appointment.centre.name}` };
 }
 
 /** Summarizes each step as `{ step, text }`: its answers if complete, or else what it lacks. */

@@ -1,3 +1,4 @@
+import Footnote from '../common/Footnote';
 import MessageCard from '../common/MessageCard';
 import DocumentChecklist from '../documents/DocumentChecklist';
 import StepIntro from './StepIntro';
@@ -12,7 +13,10 @@ export default function DocumentsStep({ header, settings, onContinue }) {
         Sending paperwork now makes your visit shorter.
       </StepIntro>
       {documentTypes.length > 0 ? (
-        <DocumentChecklist types={documentTypes} />
+        <>
+          <DocumentChecklist types={documentTypes} />
+          <Footnote icon="time-outline" text="You can submit before staff review them." />
+        </>
       ) : (
         <MessageCard
           icon="checkmark"

@@ -1,4 +1,4 @@
-import { LAST_STEP } from '../../constants/enrolmentSteps';
+import { ENROLMENT_STEPS, LAST_STEP } from '../../constants/enrolmentSteps';
 import { ROUTES } from '../../constants/routes';
 import { useEnrolmentDraft } from '../../context/EnrolmentDraftContext';
 import { useUpcomingAppointment } from '../../hooks/useAppointments';
@@ -20,7 +20,7 @@ import StepSummaries from './StepSummaries';
 
 function describeRemainingSteps(stepCount) {
   if (stepCount === 0)
-    return 'Check your details. Once you submit, only staff can change your name, date of birth and licence number.';
+    return 'After this, only staff can change your name, date of birth or licence number.';
   return `${stepCount === 1 ? 'One thing' : `${stepCount} things`} left before you can submit.`;
 }
 
@@ -38,6 +38,7 @@ export default function ReviewStep({ header, settings, onOpenStep }) {
   const isLoaded = documents !== undefined && appointment !== undefined;
   const review = isLoaded ? reviewEnrolment({ draft, documents, appointment, settings }) : null;
   const remainingCount = review?.incompleteSummaries.length;
+  const blockingStep = review?.incompleteSummaries[0]?.step;
 
   return (
     <ScreenLayout
@@ -49,8 +50,10 @@ export default function ReviewStep({ header, settings, onOpenStep }) {
             <ErrorNotice error={submission.error} />
             <SubmitButton
               label="Submit enrolment"
-              offlineReason="Reconnect to submit. Your answers are saved."
-              disabledReason={remainingCount > 0 && "Finish what's highlighted to submit."}
+              offlineReason="Reconnect to submit."
+              disabledReason={
+                blockingStep && `Finish the ${ENROLMENT_STEPS[blockingStep].label} step first.`
+              }
               isLoading={submission.isPending}
               onPress={() => submission.mutate()}
             />

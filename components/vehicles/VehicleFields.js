@@ -37,7 +37,7 @@ export default function VehicleFields({ form }) {
         {...codeProps}
         name="vin"
         label="VIN"
-        hint="17 characters, on your registration and inside the driver's door."
+        hint="17 characters, on your registration or driver's door."
         maxLength={40}
       />
       {warning && <Notice variant="warning" message={warning} />}

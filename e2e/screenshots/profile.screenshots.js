@@ -79,3 +79,8 @@ test('deletion, without data', async ({ app, captureQueryStates }) => {
     await app.pressButton('Delete account');
   });
 });
+
+test('deletion, public instructions', async ({ page, server, captureScreen }) => {
+  await page.goto(`${server.apiUrl}/account-deletion`);
+  await captureScreen('deletion-instructions');
+});

@@ -31,7 +31,8 @@ function ProfileForm({ client, country, onChangeEmail }) {
     values: getContactFormValues(client, country),
     resetOptions: { keepDirtyValues: true },
   });
-  const hasChanges = Object.keys(form.formState.dirtyFields).length > 0;
+  const changedNames = Object.keys(form.formState.dirtyFields);
+  const hasChanges = changedNames.length > 0;
 
   function handleSaved(savedClient) {
     form.reset(getContactFormValues(savedClient, country), { keepDirtyValues: false });
@@ -40,7 +41,8 @@ function ProfileForm({ client, country, onChangeEmail }) {
 
   const handleSubmit = form.handleSubmit((details) => {
     Keyboard.dismiss();
-    profileUpdate.mutate(details, { onSuccess: handleSaved });
+    const changes = Object.fromEntries(changedNames.map((name) => [name, details[name]]));
+    profileUpdate.mutate(changes, { onSuccess: handleSaved });
   });
 
   return (
@@ -61,7 +63,6 @@ function ProfileForm({ client, country, onChangeEmail }) {
     >
       <RowGroup>
         <ListRow
-          icon="mail-outline"
           title="Email"
           subtitle={client.email}
           trailing={

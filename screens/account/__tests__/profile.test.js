@@ -29,6 +29,15 @@ describe('profile', () => {
     expect(fakeApi.store.client.phone).toBe('+12025550188');
   });
 
+  it('sends only the changed fields', async () => {
+    await editCity();
+
+    await pressButton('Save changes');
+
+    await screen.findByText('Your profile is saved');
+    expect(fakeApi.listRequests('PATCH', '/me')[0].body).toEqual({ city: 'Reston' });
+  });
+
   it('keeps the edits when saving fails', async () => {
     fakeApi.setResponse('PATCH', '/me', createProblemResponse(500, 'INTERNAL_ERROR'));
     await editCity();
