@@ -16,7 +16,8 @@ export function useAutopayDraft({ autopay, account, methods, replacedMethodId })
   const [changes, setChanges] = useState(() => createInitialChanges(methods, replacedMethodId));
   const { chargeDayOptions } = autopay;
   const enabled = changes.enabled ?? autopay.enabled;
-  const methodId = changes.methodId ?? autopay.methodId ?? findPreferredMethod(methods)?.id;
+  const changedMethod = methods.find(({ id }) => id === changes.methodId);
+  const methodId = changedMethod?.id ?? autopay.methodId ?? findPreferredMethod(methods)?.id;
   const chargeDay =
     changes.chargeDay ?? autopay.chargeDay ?? suggestChargeDay(chargeDayOptions, account);
 

@@ -14,7 +14,7 @@ export function getBalanceLabel({ balanceCents, pastDueCents, nextDueDate }) {
 export function describeNextFee({ nextBillingDate, cycleFeeCents, currency }) {
   if (!nextBillingDate || cycleFeeCents === 0) return null;
   const amount = formatCents(cycleFeeCents, currency);
-  return `Next monthly fee: ${amount} on ${formatShortDate(nextBillingDate)}`;
+  return `Next fee: ${amount} on ${formatShortDate(nextBillingDate)}`;
 }
 
 /** Returns the Notice props that explain an unusual balance, or null. */
@@ -33,7 +33,7 @@ export function getBalanceNotice(account, minPaymentCents) {
     const amount = formatCents(pastDueCents, currency);
     return {
       variant: 'danger',
-      message: `${amount} has been due since ${formatShortDate(nextDueDate)}.`,
+      message: `${amount} due since ${formatShortDate(nextDueDate)}.`,
     };
   }
   return null;

@@ -45,7 +45,13 @@ export default function AutopayForm({
       isRefreshable
       footer={<AutopayFooter autopay={autopay} draft={draft} />}
     >
-      {replacedMethod && <CardSwitchNotice replacedMethod={replacedMethod} autopay={autopay} />}
+      {replacedMethod && (
+        <CardSwitchNotice
+          replacedMethod={replacedMethod}
+          selectedMethod={draft.method}
+          autopay={autopay}
+        />
+      )}
       <AutopayHero draft={draft} currency={account.currency} />
       {draft.enabled && !draft.isUnsaved && warnings}
       <RowGroup>
@@ -60,6 +66,7 @@ export default function AutopayForm({
           <SelectedMethodRow
             methods={methods}
             selectedId={draft.method?.id}
+            isDisabled={isOffline}
             onSelect={(methodId) => draft.applyChanges({ methodId })}
           />
         )}

@@ -3,12 +3,16 @@ import { formatCardLabel } from '../../utils/cards';
 import Notice from '../common/Notice';
 
 /** Guides a client who came here because autopay blocks the removal of `replacedMethod`. */
-export default function CardSwitchNotice({ replacedMethod, autopay }) {
+export default function CardSwitchNotice({ replacedMethod, selectedMethod, autopay }) {
   const navigation = useNavigation();
   const cardLabel = formatCardLabel(replacedMethod);
 
   if (autopay.methodId === replacedMethod.id) {
-    return <Notice message={`Save autopay with another card, then you can remove ${cardLabel}.`} />;
+    const hasReplacement = selectedMethod.id !== replacedMethod.id;
+    const replacement = hasReplacement ? formatCardLabel(selectedMethod) : 'another card';
+    return (
+      <Notice message={`Save autopay with ${replacement}, then you can remove ${cardLabel}.`} />
+    );
   }
   return (
     <Notice

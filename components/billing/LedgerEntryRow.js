@@ -12,7 +12,7 @@ import Touchable from '../common/Touchable';
 function TextLine({ variant, text, amountText }) {
   return (
     <View style={styles.line}>
-      <AppText variant={variant} style={styles.text}>
+      <AppText variant={variant} style={styles[variant]}>
         {text}
       </AppText>
       <AppText variant={variant}>{amountText}</AppText>
@@ -52,5 +52,6 @@ const styles = StyleSheet.create({
   lines: { flex: 1 },
   // The amount moves to its own line when it would leave the text less than its basis.
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  strong: { flexGrow: 1, flexShrink: 1 },
+  caption: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
 });

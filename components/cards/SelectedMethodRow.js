@@ -9,7 +9,7 @@ import CardBrandBadge from './CardBrandBadge';
 import MethodOptions from './MethodOptions';
 
 /** A row for a RowGroup. `onSelect` receives the id of the chosen or added card. */
-export default function SelectedMethodRow({ methods, selectedId, onSelect }) {
+export default function SelectedMethodRow({ methods, selectedId, onSelect, isDisabled }) {
   const [openSheetName, setOpenSheetName] = useState(null);
   const method = methods.find(({ id }) => id === selectedId);
   const closeSheet = () => setOpenSheetName(null);
@@ -29,10 +29,11 @@ export default function SelectedMethodRow({ methods, selectedId, onSelect }) {
           subtitle={describeExpiry(method)}
           subtitleColor={method.isExpired ? COLORS.danger : undefined}
           trailing={
-            <AppText variant="captionStrong" color={COLORS.primary}>
+            <AppText variant="captionStrong" color={isDisabled ? COLORS.textMuted : COLORS.primary}>
               Change
             </AppText>
           }
+          disabled={isDisabled}
           onPress={() => setOpenSheetName('choose')}
         />
       ) : (

@@ -6,6 +6,7 @@ function buildSelectionSql(tableName, dateColumn, condition) {
     ORDER BY ${dateColumn}, client_id LIMIT $4`;
 }
 
+// 100 is LIMITS.minPaymentCents. It is a literal so that it matches accounts_due_index's predicate.
 const SELECTION_SQL = {
   unbilled: buildSelectionSql('accounts', 'next_billing_date', 'next_billing_date IS NOT NULL'),
   autopayDue: buildSelectionSql('autopay', 'next_run_date', 'enabled'),
