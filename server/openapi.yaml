@@ -176,13 +176,19 @@ components:
             type: string
             enum:
               - email
+              - sms
+              - voice
           maxItems: 3
         reminderLeads:
           type: array
           items:
-            type: number
-            enum:
-              - 1440
+            anyOf:
+              - type: number
+                enum:
+                  - 1440
+              - type: number
+                enum:
+                  - 120
           maxItems: 2
           description: Minutes before the start.
         reminderPhone:
@@ -2172,13 +2178,19 @@ components:
             type: string
             enum:
               - email
+              - sms
+              - voice
           maxItems: 3
         reminderLeads:
           type: array
           items:
-            type: number
-            enum:
-              - 1440
+            anyOf:
+              - type: number
+                enum:
+                  - 1440
+              - type: number
+                enum:
+                  - 120
           maxItems: 2
           description: Minutes before the start.
         reminderPhone:
@@ -5262,13 +5274,19 @@ paths:
                     type: string
                     enum:
                       - email
+                      - sms
+                      - voice
                   maxItems: 3
                 reminderLeads:
                   type: array
                   items:
-                    type: number
-                    enum:
-                      - 1440
+                    anyOf:
+                      - type: number
+                        enum:
+                          - 1440
+                      - type: number
+                        enum:
+                          - 120
                   maxItems: 2
                   description: Minutes before the start.
               required:

@@ -4,19 +4,23 @@ export const REMINDER_CHANNELS = ['email', 'sms', 'voice'];
 export const REMINDER_LEAD_MINUTES = [1440, 120];
 export const DEFAULT_REMINDER_SETTINGS = { reminderChannels: ['email'], reminderLeads: [1440] };
 
-function createSubsetSchema(values) {
-  return z
-    .array(z.literal(values))
-    .max(values.length)
-    .overwrite((items) => [...new Set(items)]);
+function removeDuplicates(items) {
+  return [...new Set(items)];
 }
 
 export const reminderSettingsSchema = z
   .object({
-    reminderChannels: createSubsetSchema(REMINDER_CHANNELS),
-    reminderLeads: createSubsetSchema(REMINDER_LEAD_MINUTES).meta({
-      description: 'Minutes before the start.',
-    }),
+    reminderChannels: z
+      .array(z.enum(REMINDER_CHANNELS))
+      .max(REMINDER_CHANNELS.length)
+      .overwrite(removeDuplicates),
+    reminderLeads: z
+      .array(z.union(REMINDER_LEAD_MINUTES.map((leadMinutes) => z.literal(leadMinutes))))
+      .max(REMINDER_LEAD_MINUTES.length)
+      .overwrite(removeDuplicates)
+      .meta({
+        description: 'Minutes before the start.',
+      }),
   })
   .refine(
     ({ reminderChannels, reminderLeads }) =>
