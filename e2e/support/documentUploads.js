@@ -41,3 +41,13 @@ export async function uploadDocument(page, label, file = createPdfFile()) {
   await page.getByRole('button', { name: /^Upload (PDF|photo)$/ }).click();
   await expect(getDocumentRow(page, label, 'Uploaded')).toBeVisible();
 }
+
+/** Chromium denies every permission that a grant leaves out. */
+export function denyCamera(page) {
+  return page.context().grantPermissions([]);
+}
+
+export async function openDocuments(app, client) {
+  await app.launchAs(client);
+  await app.pressButton('Documents');
+}
