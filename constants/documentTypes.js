@@ -53,7 +53,7 @@ export const DOCUMENT_SOURCES = {
   camera: { title: 'Take photo', subtitle: 'Use your camera', icon: 'camera-outline' },
   library: {
     title: 'Photo library',
-    subtitle: 'Use a photo you already have',
+    subtitle: 'Choose a saved photo',
     icon: 'images-outline',
   },
   files: { title: 'Browse files', subtitle: 'PDF, JPEG, PNG or HEIC', icon: 'folder-open-outline' },

@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { noop, useMutation, useQueryClient } from '@tanstack/react-query';
 import { createContext, use, useEffect, useEffectEvent, useState } from 'react';
 import { uploadDocument } from '../api/documents';
 import { DOCUMENT_TYPES } from '../constants/documentTypes';
@@ -42,7 +42,8 @@ export function DocumentUploadProvider({ children }) {
   function cacheUploadedDocument(record, { files, replacesId }) {
     if (record.mime !== PDF_MIME_TYPE) {
       const imageQueryOptions = createImageQueryOptions(record, temporaryFiles);
-      queryClient.prefetchQuery({ ...imageQueryOptions, initialData: files[0].uri });
+      // Unlike setQueryData, this applies the `meta` that keeps the query out of storage.
+      queryClient.query({ ...imageQueryOptions, initialData: files[0].uri }).catch(noop);
     }
     queryClient.setQueryData(
       DOCUMENTS_QUERY_KEY,

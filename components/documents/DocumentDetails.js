@@ -13,9 +13,7 @@ import SubmitButton from '../common/SubmitButton';
 import Tag from '../common/Tag';
 import DocumentImageLoader from './DocumentImageLoader';
 import FullImage from './FullImage';
-import PreviewPlaceholder from './PreviewPlaceholder';
-
-const PLACEHOLDER_HEIGHT = 180;
+import PdfPreview from './PdfPreview';
 
 export default function DocumentDetails({ record }) {
   const shareFile = useShareFile();
@@ -35,13 +33,9 @@ export default function DocumentDetails({ record }) {
       )}
       <Card>
         {isPdf ? (
-          <PreviewPlaceholder
-            icon="document-text-outline"
-            message={fileName}
-            minHeight={PLACEHOLDER_HEIGHT}
-          />
+          <PdfPreview caption={fileName} />
         ) : (
-          <DocumentImageLoader record={record} minHeight={PLACEHOLDER_HEIGHT}>
+          <DocumentImageLoader record={record}>
             {(uri) => <FullImage uri={uri} accessibilityLabel={`Photo of ${noun}`} />}
           </DocumentImageLoader>
         )}

@@ -1,26 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { DOCUMENT_TYPES, FAILED_UPLOAD_TAG } from '../../constants/documentTypes';
+import {
+  DOCUMENT_STATUS_TAGS,
+  DOCUMENT_TYPES,
+  FAILED_UPLOAD_TAG,
+} from '../../constants/documentTypes';
 import { ROUTES } from '../../constants/routes';
 import { SIZES } from '../../styles/tokens';
 import Card from '../common/Card';
-import ListRow from '../common/ListRow';
 import Notice from '../common/Notice';
 import RowGroup from '../common/RowGroup';
 import SubmitButton from '../common/SubmitButton';
-import Tag from '../common/Tag';
 import DocumentRow from './DocumentRow';
-import MissingDocumentRow from './MissingDocumentRow';
+import StatusRow from './StatusRow';
 import UploadFailure from './UploadFailure';
 import UploadProgressRow from './UploadProgressRow';
 
 function FailedUploadCard({ upload }) {
-  const { label, icon } = DOCUMENT_TYPES[upload.type];
-  const tag = <Tag {...FAILED_UPLOAD_TAG} />;
-
   return (
     <Card>
-      <ListRow title={label} icon={icon} variant="danger" trailing={tag} style={styles.cardRow} />
+      <StatusRow type={upload.type} tag={FAILED_UPLOAD_TAG} style={styles.cardRow} />
       <UploadFailure upload={upload} />
     </Card>
   );
@@ -43,6 +42,19 @@ function RejectedDocumentCard({ record }) {
         onPress={() => navigation.navigate(ROUTES.DOCUMENT_UPLOAD, uploadParams)}
       />
     </Card>
+  );
+}
+
+function MissingDocumentRow({ type }) {
+  const navigation = useNavigation();
+
+  return (
+    <StatusRow
+      type={type}
+      tag={DOCUMENT_STATUS_TAGS.missing}
+      subtitle="Add a photo or PDF"
+      onPress={() => navigation.navigate(ROUTES.DOCUMENT_UPLOAD, { documentType: type })}
+    />
   );
 }
 

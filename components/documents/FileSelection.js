@@ -1,12 +1,11 @@
-import { COLORS } from '../../styles/tokens';
 import { formatFileSize, PDF_MIME_TYPE } from '../../utils/documents';
 import { joinDetails } from '../../utils/text';
 import Button from '../common/Button';
+import Card from '../common/Card';
 import Footnote from '../common/Footnote';
-import IconButton from '../common/IconButton';
-import ListRow from '../common/ListRow';
 import RowGroup from '../common/RowGroup';
 import PageGrid from './PageGrid';
+import PdfPreview from './PdfPreview';
 import PhotoTips from './PhotoTips';
 import PickerNotice from './PickerNotice';
 import SourceRow from './SourceRow';
@@ -37,37 +36,32 @@ function SourceChoice({ picker, maxPageCount, maxBytes }) {
 
 function SelectedPdf({ file, onRemove }) {
   return (
-    <RowGroup>
-      <ListRow
-        title={file.name}
-        subtitle={joinDetails('PDF', formatFileSize(file.sizeBytes))}
-        icon="document-text-outline"
-        variant="highlight"
-        trailing={
-          <IconButton
-            icon="trash-outline"
-            variant="plain"
-            color={COLORS.textMuted}
-            accessibilityLabel={`Remove ${file.name}`}
-            onPress={() => onRemove(file)}
-          />
-        }
+    <Card>
+      <PdfPreview caption={joinDetails(file.name, formatFileSize(file.sizeBytes))} />
+      <Button
+        label="Remove"
+        accessibilityLabel={`Remove ${file.name}`}
+        icon="trash-outline"
+        variant="secondary"
+        isCompact
+        onPress={onRemove}
       />
-    </RowGroup>
+    </Card>
   );
 }
 
 /** The sources to choose from, then the chosen PDF or the photographed pages. */
-export default function FileSelection({ files, picker, maxPageCount, maxBytes, onRemove }) {
+export default function FileSelection({ files, picker, maxPageCount, maxBytes, onChange }) {
   if (files.length === 0) {
     return <SourceChoice picker={picker} maxPageCount={maxPageCount} maxBytes={maxBytes} />;
   }
-  if (files[0].mimeType === PDF_MIME_TYPE)
-    return <SelectedPdf file={files[0]} onRemove={onRemove} />;
+  if (files[0].mimeType === PDF_MIME_TYPE) {
+    return <SelectedPdf file={files[0]} onRemove={() => onChange([])} />;
+  }
 
   return (
     <>
-      <PageGrid files={files} isDisabled={picker.isPending} onRemove={onRemove} />
+      <PageGrid files={files} isDisabled={picker.isPending} onChange={onChange} />
       <PickerNotice error={picker.error} />
       {files.length < maxPageCount && (
         <RowGroup>

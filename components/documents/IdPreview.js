@@ -4,7 +4,7 @@ import { ROUTES } from '../../constants/routes';
 import { PDF_MIME_TYPE } from '../../utils/documents';
 import Touchable from '../common/Touchable';
 import DocumentImageLoader from './DocumentImageLoader';
-import PreviewPlaceholder from './PreviewPlaceholder';
+import PdfPreview from './PdfPreview';
 import PrivateImage from './PrivateImage';
 
 const PREVIEW_HEIGHT = 168;
@@ -17,13 +17,7 @@ export default function IdPreview({ type, record, upload }) {
   const [file] = upload?.files ?? [];
 
   if ((file?.mimeType ?? record.mime) === PDF_MIME_TYPE) {
-    return (
-      <PreviewPlaceholder
-        icon="document-text-outline"
-        message="PDF file"
-        minHeight={PREVIEW_HEIGHT}
-      />
-    );
+    return <PdfPreview caption={file?.name} minHeight={PREVIEW_HEIGHT} />;
   }
   if (file) return <PrivateImage uri={file.uri} {...imageProps} />;
 

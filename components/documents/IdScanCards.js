@@ -67,7 +67,7 @@ export default function IdScanCards() {
           )}
           <IdSide type="id_front" title="Front" documents={documents} limits={limits} />
           <IdSide type="id_back" title="Back" documents={documents} limits={limits} />
-          <Footnote icon="lock-closed-outline" text="Only you and program staff can see your ID." />
+          <Footnote icon="lock-closed-outline" text="Only you and program staff can see this." />
         </>
       )}
     </QueryView>

@@ -5,7 +5,7 @@ import AppText from '../common/AppText';
 import HeroCard from '../common/HeroCard';
 import Icon from '../common/Icon';
 
-const TIPS = ['Lay it flat in good light', 'Show all four corners', 'Avoid glare and blur'];
+const TIPS = ['Use good light', 'Show every corner', 'Avoid glare and blur'];
 const VIEWFINDER_PATH =
   'M2 18V8a6 6 0 0 1 6-6h10M58 2h10a6 6 0 0 1 6 6v10M74 78v10a6 6 0 0 1-6 6H58M18 94H8a6 6 0 0 1-6-6V78';
 

@@ -4,7 +4,7 @@ import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 
 /** Takes the place of a document image that cannot be drawn. */
-export default function PreviewPlaceholder({ icon, message, minHeight, children }) {
+export default function PreviewPlaceholder({ icon, message, minHeight = 180, children }) {
   return (
     <View style={[styles.frame, { minHeight }]}>
       {icon && <Icon name={icon} size={36} color={COLORS.textMuted} />}

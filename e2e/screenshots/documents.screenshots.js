@@ -1,6 +1,11 @@
 import { readIdPhoto } from '../../server/dev/seed/seedDocuments.js';
 import { createClient } from '../../server/test/factories/clients.js';
-import { createDocument, createRequiredDocuments } from '../../server/test/factories/documents.js';
+import {
+  createDocument,
+  createPdfBytes,
+  createRequiredDocuments,
+} from '../../server/test/factories/documents.js';
+import { createDraft } from '../../server/test/factories/enrolment.js';
 import {
   createIdPhotoFile,
   createPdfFile,
@@ -8,6 +13,7 @@ import {
   getDocumentRow,
   openDocuments,
   pickFiles,
+  writeLargeFile,
 } from '../support/documentUploads.js';
 import { expect, test } from '../support/screenshotFixtures.js';
 
@@ -20,6 +26,11 @@ async function createClientWithEveryStatus() {
   await createDocument(client, { type: 'court_order' });
   await createDocument(client, { type: 'insurance', status: 'rejected', reviewedAt: new Date() });
   return client;
+}
+
+/** Resolves to the route of the next upload, which stays pending until the test ends it. */
+function interceptNextUpload(page, server) {
+  return new Promise((resolve) => page.route(`${server.apiUrl}/documents`, resolve, { times: 1 }));
 }
 
 test('documents, every status', async ({ page, app, captureScreen }) => {
@@ -66,7 +77,8 @@ test('documents, choosing files', async ({ page, app, sample, captureScreen }) =
   await app.getText('Take photo').click();
   await captureScreen('documents-upload-camera-denied');
 
-  await pickFiles(page, 'Browse files', createPdfFile(16 * 1024 * 1024));
+  const largePdfPath = await writeLargeFile('order.pdf', createPdfBytes(16 * 1024 * 1024));
+  await pickFiles(page, 'Browse files', largePdfPath);
   await expect(app.getButton('Photograph the pages instead')).toBeVisible();
   await captureScreen('documents-upload-too-large');
 
@@ -79,7 +91,7 @@ test('documents, choosing files', async ({ page, app, sample, captureScreen }) =
 
 test('documents, uploading pages', async ({ page, app, server, captureScreen }) => {
   await openDocuments(app, await createClientWithEveryStatus());
-  await getDocumentRow(page, 'Registration', 'Missing').click();
+  await app.pressButton('Upload insurance again');
   const photos = await Promise.all(['front', 'back', 'front'].map(createIdPhotoFile));
   await pickFiles(page, 'Photo library', photos);
   await expect(app.getButton('Upload 3 pages')).toBeEnabled();
@@ -88,15 +100,46 @@ test('documents, uploading pages', async ({ page, app, server, captureScreen }) 
   await captureScreen('documents-upload-page-preview');
   await app.pressButton('Close');
 
-  const heldUpload = new Promise((resolve) => page.route(`${server.apiUrl}/documents`, resolve, { times: 1 }));
+  const heldUpload = interceptNextUpload(page, server);
   await app.pressButton('Upload 3 pages');
   await captureScreen('documents-uploading', { isFullLength: true });
   await (await heldUpload).abort();
-  await expect(app.getButton('Retry registration upload')).toBeVisible();
-  await expect(app.getText("Your registration wasn't uploaded")).not.toBeInViewport();
+  await expect(app.getButton('Retry insurance upload')).toBeVisible();
+  await expect(app.getText("Your insurance wasn't uploaded")).not.toBeInViewport();
   await captureScreen('documents-upload-failed', { isFullLength: true });
 });
 
+test('documents, ID scan', async ({ page, app, server, captureScreen }) => {
+  const client = await createClient({ state: 'prospect' });
+  await createDraft(client, { step: 3 });
+  await app.launchAs(client);
+  await app.pressButton('Continue enrolment');
+  await expect(app.getButton('Take photo of ID front')).toBeVisible();
+  await captureScreen('documents-id-empty', { isFullLength: true });
+
+  const heldUpload = interceptNextUpload(page, server);
+  await pickFiles(page, 'Take photo of ID front', await createIdPhotoFile('front'));
+  const uploadRoute = await heldUpload;
+  await captureScreen('documents-id-uploading');
+  await uploadRoute.abort();
+  await captureScreen('documents-id-failed', { isFullLength: true });
+  await app.pressButton('Retry ID front upload');
+  await expect(app.getButton('View ID front')).toBeVisible();
+
+  await denyCamera(page);
+  await app.pressButton('Take photo of ID back');
+  await expect(app.getText('Open Settings')).toBeVisible();
+  await expect(app.getText('ID front uploaded')).not.toBeInViewport();
+  await captureScreen('documents-id-camera-denied', { isFullLength: true });
+  await app.pressButton('Retake ID front');
+  await captureScreen('documents-id-retake');
+  await app.pressButton('Close');
+  await app.setOffline(true);
+  await captureScreen('documents-id-offline', { isFullLength: true });
+});
+
 test('documents, without data', async ({ app, captureQueryStates }) => {
-  await captureQueryStates('documents', '/documents', async () => openDocuments(app, await createClient()));
+  await captureQueryStates('documents', '/documents', async () =>
+    openDocuments(app, await createClient()),
+  );
 });

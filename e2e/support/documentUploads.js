@@ -1,9 +1,17 @@
-import { expect } from '@playwright/test';
+import { writeFile } from 'node:fs/promises';
+import { expect, test } from '@playwright/test';
 import { readIdPhoto } from '../../server/dev/seed/seedDocuments.js';
 import { createPdfBytes } from '../../server/test/factories/documents.js';
 
 export function createPdfFile(sizeBytes) {
   return { name: 'document.pdf', mimeType: 'application/pdf', buffer: createPdfBytes(sizeBytes) };
+}
+
+/** Resolves to a path for `pickFiles`. Playwright is slow to pass a large buffer to the page. */
+export async function writeLargeFile(fileName, bytes) {
+  const filePath = test.info().outputPath(fileName);
+  await writeFile(filePath, bytes);
+  return filePath;
 }
 
 /** @param {'front' | 'back'} side */
@@ -43,8 +51,9 @@ export async function uploadDocument(page, label, file = createPdfFile()) {
 }
 
 /** Chromium denies every permission that a grant leaves out. */
-export function denyCamera(page) {
-  return page.context().grantPermissions([]);
+export async function denyCamera(page) {
+  await page.context().clearPermissions();
+  await page.context().grantPermissions([]);
 }
 
 export async function openDocuments(app, client) {

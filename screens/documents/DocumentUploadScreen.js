@@ -1,16 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import ClientStateGuard from '../../components/common/ClientStateGuard';
+import DiscardChangesGuard from '../../components/common/DiscardChangesGuard';
+import Notice from '../../components/common/Notice';
 import PageIntro from '../../components/common/PageIntro';
 import QueryFallback from '../../components/common/QueryFallback';
 import ScreenLayout from '../../components/common/ScreenLayout';
 import SubmitButton from '../../components/common/SubmitButton';
-import DiscardFilesSheet from '../../components/documents/DiscardFilesSheet';
 import FileSelection from '../../components/documents/FileSelection';
 import { OPEN_STATES } from '../../constants/clientStates';
 import { DOCUMENT_TYPES } from '../../constants/documentTypes';
 import { useDocumentUploads } from '../../context/DocumentUploadContext';
 import { useDocumentPicker } from '../../hooks/useDocumentPicker';
+import { useDocuments } from '../../hooks/useDocuments';
 import { useProgramSettings } from '../../hooks/useProgramSettings';
 import { getMaxPageCount, PDF_MIME_TYPE } from '../../utils/documents';
 
@@ -34,9 +36,10 @@ function UploadForm({ type, replacesId, initialFiles, limits }) {
     onPick: setFiles,
   });
   const { label, hint } = DOCUMENT_TYPES[type];
+  const rejectReason = useDocuments().data?.find(({ id }) => id === replacesId)?.rejectReason;
   const hasFiles = files.length > 0;
 
-  // Leaving waits for the render in which DiscardFilesSheet stops blocking it.
+  // Leaving waits for the render in which DiscardChangesGuard stops blocking it.
   useEffect(() => {
     if (isSubmitted) navigation.goBack();
   }, [isSubmitted, navigation]);
@@ -60,14 +63,22 @@ function UploadForm({ type, replacesId, initialFiles, limits }) {
   return (
     <ScreenLayout title={TITLE} footer={footer}>
       <PageIntro title={label}>{hint}</PageIntro>
+      {rejectReason && <Notice variant="warning" message={`Last time: ${rejectReason}`} />}
       <FileSelection
         files={files}
         picker={picker}
         maxPageCount={getMaxPageCount(type, limits)}
         maxBytes={limits.maxDocumentBytes}
-        onRemove={(removedFile) => setFiles(files.filter((file) => file !== removedFile))}
+        onChange={setFiles}
       />
-      <DiscardFilesSheet hasUnsentFiles={hasFiles && !isSubmitted} />
+      <DiscardChangesGuard
+        hasChanges={hasFiles && !isSubmitted}
+        icon="cloud-upload-outline"
+        title="Leave without uploading?"
+        message="This document hasn't been sent to the program yet."
+        confirmLabel="Discard and leave"
+        cancelLabel="Stay here"
+      />
     </ScreenLayout>
   );
 }

@@ -14,6 +14,11 @@ export function readFileBytes(uri) {
   return bytesByUri.get(uri);
 }
 
+/** The content of each file in a request that the fake API recorded. */
+export function listUploadedContents(request) {
+  return request.files.map((file) => file.buffer.toString());
+}
+
 /** Re-encoding a file with the content `photo` gives one with the content `jpeg(photo)`. */
 export function createFakeDocumentFiles() {
   return {
