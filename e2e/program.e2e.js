@@ -30,8 +30,9 @@ test('the notice of an extension opens the new term', async ({ app, page, reques
 test('the link in a shared record serves the same PDF', async ({ app, page, request, server }) => {
   const client = await createClient({ firstName: 'Łukasz', lastName: 'Nguyễn' });
   await createDevice(client);
-  await openAccountRow({ app, page }, client, 'Your program');
+  await app.launchAs(client);
 
+  await page.getByRole('button', { name: 'Your program' }).click();
   const download = page.waitForEvent('download');
   await app.pressButton('Create and share PDF');
   const sharedBytes = await readFile(await (await download).path());

@@ -39,7 +39,7 @@ export default function ProgramFigures({ term }) {
       )}
       {!hasEstimate && activeDeviceCount > 0 && (
         <DetailRow
-          label="Each month, until removal"
+          label="Monthly, until removal"
           value={formatAmount(costs.monthlyFeeCents * activeDeviceCount)}
         />
       )}

@@ -36,7 +36,7 @@ export default function VehicleAdded({ vehicle }) {
         <Notice
           icon="calendar"
           message={`You already have a visit on ${formatVisitTime(appointment)}. Ask the centre to fit this vehicle in, or book again after that visit.`}
-          actionLabel={`Call ${appointment.centre.name}`}
+          actionLabel="Call the centre"
           onAction={() => openDialler(appointment.centre.phone)}
         />
       )}

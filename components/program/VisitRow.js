@@ -16,7 +16,7 @@ export default function VisitRow({ service }) {
         icon="calendar-outline"
         variant="success"
         title={`Book the ${service}`}
-        subtitle="Choose a centre and a time"
+        subtitle="Pick a centre and time"
         onPress={() => navigation.navigate(ROUTES.SLOT_PICKER, { service })}
       />
     );

@@ -12,6 +12,7 @@ import { ENROLLED_STATES } from '../../constants/clientStates';
 import { useProgramSettings } from '../../hooks/useProgramSettings';
 import { useAddVehicle } from '../../hooks/useVehicles';
 import { playSuccessHaptic } from '../../services/feedback';
+import { getErrorMessage } from '../../utils/errors';
 import { formatCents } from '../../utils/money';
 import { EMPTY_VEHICLE_FORM, vehicleFormSchema } from '../../utils/vehicleForm';
 
@@ -19,6 +20,10 @@ const TITLE = 'Add a vehicle';
 
 function describeMonthlyFee({ monthlyFeeCents, currency }) {
   return `Each vehicle has its own device, at ${formatCents(monthlyFeeCents, currency)} a month once it is installed.`;
+}
+
+function isVinError(error) {
+  return error?.code === 'VEHICLE_EXISTS';
 }
 
 export default function AddVehicleScreen() {
@@ -30,15 +35,20 @@ export default function AddVehicleScreen() {
     defaultValues: EMPTY_VEHICLE_FORM,
   });
 
+  function showVinError(error) {
+    if (!isVinError(error)) return;
+    form.setError('vin', { message: getErrorMessage(error) }, { shouldFocus: true });
+  }
+
   const handleSubmit = form.handleSubmit((vehicle) =>
-    addition.mutate(vehicle, { onSuccess: playSuccessHaptic }),
+    addition.mutate(vehicle, { onSuccess: playSuccessHaptic, onError: showVinError }),
   );
 
   if (addition.isSuccess) return <VehicleAdded vehicle={addition.data} />;
 
   const footer = (
     <>
-      <ErrorNotice error={addition.error} />
+      {!isVinError(addition.error) && <ErrorNotice error={addition.error} />}
       <SubmitButton
         label="Add this vehicle"
         offlineReason="Reconnect to add a vehicle."

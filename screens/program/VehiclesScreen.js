@@ -13,7 +13,7 @@ import { useHome } from '../../hooks/useHome';
 import { useProgramSettings } from '../../hooks/useProgramSettings';
 import { useVehicles } from '../../hooks/useVehicles';
 
-const TITLE = 'Vehicles and devices';
+const TITLE = 'Your vehicles';
 const EMPTY_MESSAGE = {
   icon: 'car-sport-outline',
   title: 'No vehicles yet',
