@@ -104,6 +104,15 @@ it('emails a refund receipt for a refunded payment', async () => {
   expect(listSentMessages('email')).toMatchObject([{ subject: 'Your refund receipt' }]);
 });
 
+it('sends no email to the placeholder address of a deleted account', async () => {
+  const client = await createClient({ email: `${randomUUID()}@deleted.invalid` });
+  const payment = await createPayment(await createPaymentMethod(client), { status: 'refunded' });
+
+  await runJob('send_receipt_email', { paymentId: payment.id });
+
+  expect(listSentMessages('email')).toEqual([]);
+});
+
 it('omits the unlock code from the email and the PDF', async () => {
   const client = await createClient();
   const method = await createPaymentMethod(client);

@@ -27,6 +27,9 @@ export async function renderReceiptFile(receipt) {
 export async function sendReceiptEmail({ database, mailer }, paymentId) {
   const { clientId } = await findPayment(database, paymentId);
   const receipt = await getReceipt(database, clientId, paymentId);
+  // Staff can refund a payment after account deletion, which leaves a placeholder address.
+  if (receipt.client.email.endsWith('.invalid')) return;
+
   const { fileName, bytes } = await renderReceiptFile(receipt);
   await mailer.sendMail({
     to: receipt.client.email,
