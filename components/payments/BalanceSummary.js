@@ -10,10 +10,13 @@ import Card from '../common/Card';
 import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
 
-function getCaption({ balanceCents, nextDueDate, compliance }) {
+function getCaption({ balanceCents, pastDueCents, currency, nextDueDate, compliance }) {
   if (balanceCents < 0) return 'In credit';
   if (balanceCents === 0) return 'Nothing due';
-  return `${compliance === 'overdue' ? 'Overdue since' : 'Due'} ${formatShortDate(nextDueDate)}`;
+  if (compliance === 'good') return `Due ${formatShortDate(nextDueDate)}`;
+  return pastDueCents < balanceCents
+    ? `Includes ${formatCents(pastDueCents, currency)} overdue`
+    : `Overdue since ${formatShortDate(nextDueDate)}`;
 }
 
 export default function BalanceSummary({ account }) {

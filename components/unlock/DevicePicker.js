@@ -10,7 +10,7 @@ export default function DevicePicker({ devices, selectedId, onSelect }) {
           key={id}
           icon="car-sport-outline"
           title={formatVehicleName(vehicle)}
-          subtitle={joinDetails(vehicle.plate, `Device ${serial}`)}
+          subtitle={joinDetails(vehicle.plate, serial)}
           isSelected={id === selectedId}
           onPress={() => onSelect(id)}
         />

@@ -8,6 +8,8 @@ import Footnote from '../common/Footnote';
 import IconTile from '../common/IconTile';
 import Tag from '../common/Tag';
 
+// On a shorter screen the icon would push the Done button out of view.
+const MIN_HEIGHT_FOR_ICON = 660;
 const MAX_FONT_SIZE = 48;
 // Eight of the widest digit and a space, in multiples of the font size.
 const CODE_WIDTH_EM = 6.3;
@@ -20,7 +22,7 @@ const APPEARANCES = {
     codeColor: COLORS.text,
     expiryPrefix: 'Expires',
     tagVariant: 'warning',
-    footnote: { icon: 'cloud-offline-outline', text: 'Saved on this phone. Opens without signal.' },
+    footnote: { icon: 'cloud-offline-outline', text: 'Saved here. Opens without signal.' },
   },
   expired: {
     title: 'This code has expired',
@@ -43,7 +45,7 @@ function describeDevice({ vehicle, deviceSerial, vehicleModel }) {
 
 /** `unlockCode` is from `useUnlockCode`, so it can be Home's summary of a code. */
 export default function UnlockCodeDisplay({ unlockCode, isExpired }) {
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const appearance = getAppearance(unlockCode, isExpired);
   const fontSize = Math.min(MAX_FONT_SIZE, Math.floor((width - CODE_MARGIN) / CODE_WIDTH_EM));
   const spokenCode = spellCode(unlockCode.code);
@@ -53,7 +55,9 @@ export default function UnlockCodeDisplay({ unlockCode, isExpired }) {
   return (
     <View style={styles.display}>
       <View style={styles.heading}>
-        <IconTile icon="key" variant={appearance.iconVariant} size={64} />
+        {height >= MIN_HEIGHT_FOR_ICON && (
+          <IconTile icon="key" variant={appearance.iconVariant} size={64} />
+        )}
         <AppText
           role="heading"
           variant="title"

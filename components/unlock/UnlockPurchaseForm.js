@@ -57,7 +57,7 @@ export default function UnlockPurchaseForm({ header, settings, devices, methods,
   const fee = formatCents(unlockFeeCents, currency);
   const buttonProps =
     validCodes.length > 0
-      ? { label: `Pay ${fee} for another code`, variant: 'secondary' }
+      ? { label: `Pay ${fee} for another`, variant: 'secondary' }
       : { label: `Pay ${fee} and get code` };
 
   return (

@@ -50,6 +50,19 @@ describe('the history', () => {
     expect(screen.getAllByRole('button', { name: /Paid/ })).toHaveLength(1);
   });
 
+  it('updates a pending row when the payment settles', async () => {
+    const payment = addPayment(
+      fakeApi.store,
+      createPayment(9, { amountCents: 1200, status: 'pending' }),
+    );
+    await renderHistory();
+    await screen.findByRole('button', { name: /\$12.00, Pending/ });
+
+    payment.status = 'succeeded';
+
+    expect(await screen.findByRole('button', { name: /\$12.00, Paid/ })).toBeOnTheScreen();
+  });
+
   it('says when there are no payments', async () => {
     fakeApi.store.payments = [];
 
