@@ -1638,7 +1638,9 @@ components:
             - late_success
             - null
         unlockCode:
-          $ref: "#/components/schemas/UnlockCode"
+          anyOf:
+            - $ref: "#/components/schemas/UnlockCode"
+            - type: "null"
       required:
         - id
         - clientId
@@ -2397,9 +2399,7 @@ components:
         - watchedSec
         - completed
     UnlockCode:
-      type:
-        - object
-        - "null"
+      type: object
       properties:
         id:
           type: string
@@ -2494,7 +2494,9 @@ components:
         payment:
           $ref: "#/components/schemas/PaymentDetails"
         unlockCode:
-          $ref: "#/components/schemas/UnlockCode"
+          anyOf:
+            - $ref: "#/components/schemas/UnlockCode"
+            - type: "null"
       required:
         - payment
         - unlockCode
@@ -2876,11 +2878,9 @@ paths:
                 type: object
                 properties:
                   payment:
-                    allOf:
+                    anyOf:
                       - $ref: "#/components/schemas/PaymentDetails"
-                      - type:
-                          - object
-                          - "null"
+                      - type: "null"
                 required:
                   - payment
         default:

@@ -54,13 +54,11 @@ async function countKeysAtReceipt() {
 
 const readRealClock = Date.now;
 
-function advanceClock(offsetMs) {
+function setClockOffset(offsetMs) {
   Date.now = () => readRealClock() + offsetMs;
 }
 
-afterEach(() => {
-  Date.now = readRealClock;
-});
+afterEach(() => setClockOffset(0));
 
 describe('the form', () => {
   it('sends the typed amount and the chosen card', async () => {
@@ -237,9 +235,10 @@ describe('the idempotency key', () => {
   });
 
   it('is new a month after an unknown outcome', async () => {
+    setClockOffset(-30 * 24 * 60 * 60 * 1000);
     const adapters = await payWithUnknownOutcome();
     await quitAppOnceCached(adapters, listSentKeys()[0]);
-    advanceClock(30 * 24 * 60 * 60 * 1000);
+    setClockOffset(0);
 
     await payFullBalance(adapters);
 

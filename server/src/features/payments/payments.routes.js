@@ -66,7 +66,7 @@ export const paymentsRoutes = [
       'Recovers a lost reply to `POST /payments` or `POST /unlock-codes` without starting a charge. `payment` is null if no such request has been recorded.',
     access: 'client',
     headers: idempotencyHeadersSchema,
-    response: z.object({ payment: paymentDetailsSchema.nullable() }),
+    response: z.object({ payment: z.union([paymentDetailsSchema, z.null()]) }),
     handler: async ({ client, headers }, { database }) => ({
       payment: await findAttemptedPayment(database, client.id, headers['idempotency-key']),
     }),

@@ -39,6 +39,7 @@ export const paymentDetailsSchema = z
       .meta({ description: 'Null unless the payment reduced the balance.' }),
     refundStatus: refundSchema.shape.status.nullable(),
     refundReason: refundSchema.shape.reason.nullable(),
-    unlockCode: unlockCodeSchema.nullable(),
+    // `.nullable()` would make the named schema itself nullable in openapi.yaml.
+    unlockCode: z.union([unlockCodeSchema, z.null()]),
   })
   .meta({ id: 'PaymentDetails' });

@@ -20,7 +20,7 @@ export const unlockCodesRoutes = [
     body: unlockPurchaseInputSchema,
     status: 201,
     response: z
-      .object({ payment: paymentDetailsSchema, unlockCode: unlockCodeSchema.nullable() })
+      .object({ payment: paymentDetailsSchema, unlockCode: paymentDetailsSchema.shape.unlockCode })
       .meta({ id: 'UnlockPurchase' }),
     errors: {
       403: ['STATE_NOT_ALLOWED'],
