@@ -120,6 +120,17 @@ describe('choosing files', () => {
     expect(await screen.findByText('Leave without uploading?')).toBeOnTheScreen();
   });
 
+  it('returns to the checklist once the discard is confirmed', async () => {
+    await renderUploadScreen();
+    await pressButton(/Take photo/);
+    await screen.findByRole('button', { name: 'Upload photo' });
+    await pressButton('Back');
+
+    await pressButton('Discard and leave');
+
+    expect(await screen.findByText('2 of 5 approved')).toBeOnTheScreen();
+  });
+
   it('disables the upload while offline', async () => {
     await renderUploadScreen();
     await pressButton(/Browse files/);
