@@ -9,6 +9,7 @@ import {
   database,
   dependencies,
   listSentMessages,
+  retryFailedJobs,
   runDueJobs,
 } from '../support/testServer.js';
 import { getPreferences, putPushToken } from './requests.js';
@@ -64,7 +65,7 @@ it('retries only the session whose push failed', async () => {
   await notifyClient(client);
   await runDueJobs();
 
-  advanceTime({ minutes: 1 });
+  await retryFailedJobs();
 
   expect(await deliverPushes()).toEqual(['phone', 'tablet']);
 });

@@ -6,7 +6,12 @@ import { createPaymentMethod } from '../factories/paymentMethods.js';
 import { createPayer } from '../factories/payments.js';
 import { getPayment, postPayment } from '../payments/paymentRequests.js';
 import { requestAs } from '../support/api.js';
-import { advanceTime, paymentProcessor, runDueJobs } from '../support/testServer.js';
+import {
+  advanceTime,
+  paymentProcessor,
+  retryFailedJobs,
+  runDueJobs,
+} from '../support/testServer.js';
 
 async function listCards(client) {
   return (await requestAs(client).get('/payment-methods')).body.items;
@@ -87,9 +92,7 @@ it('retries the deletion at the processor after a failure', async () => {
 
   await removeCard(payer);
   await runDueJobs();
-  // graphile-worker schedules a retry by PostgreSQL's clock, which the fake Date does not control.
-  advanceTime({ years: 100 });
-  await runDueJobs();
+  await retryFailedJobs();
 
   expect(deleteCard.mock.calls).toEqual(Array(2).fill([payer.method.processorRef]));
 });

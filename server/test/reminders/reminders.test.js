@@ -14,6 +14,7 @@ import { listNotifications } from '../support/queries.js';
 import {
   dependencies,
   listSentMessages,
+  retryFailedJobs,
   runDueJobs,
   sentMessages,
   setTime,
@@ -154,13 +155,14 @@ describe('content', () => {
 
 describe('gateway failures', () => {
   it('retries only the channel that failed', async () => {
-    // graphile-worker never schedules a retry before PostgreSQL's clock, which is not faked.
-    const startsAt = '2099-01-14T16:00:00Z';
-    const { slot } = await bookWithReminders(ALL_CHANNELS, [1440], { startsAt });
+    const { slot } = await bookWithReminders(ALL_CHANNELS);
     vi.spyOn(dependencies.smsSender, 'sendSms').mockRejectedValueOnce(new Error('status=503'));
 
-    expect(await runJobsBeforeStart(slot, 1440)).toEqual(['email', 'voice']);
-    expect(await runJobsBeforeStart(slot, 1430)).toEqual(['sms']);
+    const firstChannels = await runJobsBeforeStart(slot, 1440);
+    await retryFailedJobs();
+
+    expect(firstChannels).toEqual(['email', 'voice']);
+    expect(sentMessages.slice(firstChannels.length)).toMatchObject([{ channel: 'sms' }]);
   });
 
   it('does not retry a permanent failure', async () => {
@@ -169,7 +171,7 @@ describe('gateway failures', () => {
     sendSms.mockRejectedValue(new PermanentDeliveryError('status=403'));
 
     await runJobsBeforeStart(slot, 1440);
-    await runJobsBeforeStart(slot, 1430);
+    await retryFailedJobs();
 
     expect(sendSms).toHaveBeenCalledOnce();
   });

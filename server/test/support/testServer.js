@@ -5,6 +5,7 @@ import { once } from 'node:events';
 import { mkdir, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import { runOnce } from 'graphile-worker';
 import { afterAll, beforeEach, inject, vi } from 'vitest';
 import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from '../../dev/databaseAdmin.js';
@@ -63,6 +64,22 @@ export function advanceTime(duration) {
 /** Runs every enqueued job that is due. A job that fails is rescheduled, as in production. */
 export async function runDueJobs() {
   await runOnce(createRunnerOptions(dependencies));
+  // runOnce resolves before the last job's result is stored. vi.waitUntil would advance the clock.
+  while (
+    await database.queryRow('SELECT 1 FROM graphile_worker.jobs WHERE locked_at IS NOT NULL')
+  ) {
+    await setTimeout(5);
+  }
+}
+
+/** graphile-worker schedules a retry by PostgreSQL's clock, so `advanceTime` cannot reach it. */
+export async function retryFailedJobs() {
+  await database.executeStatement(
+    `SELECT 1 FROM graphile_worker.reschedule_jobs(
+       ARRAY(SELECT id FROM graphile_worker.jobs WHERE attempts > 0), run_at => $1)`,
+    [new Date()],
+  );
+  await runDueJobs();
 }
 
 /** Calls a job's handler directly, as its schedule would. */
