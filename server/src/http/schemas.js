@@ -17,7 +17,8 @@ export function createTextSchema(maxLength, { minLength = 1 } = {}) {
     );
 }
 
-export const idSchema = z.uuid();
+// Ids are compared with PostgreSQL's lower-case output, and are part of file store keys.
+export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());

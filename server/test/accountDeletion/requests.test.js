@@ -40,6 +40,17 @@ describe('a prospect', () => {
     expect(await listRows('slots')).toMatchObject([{ booked: 0 }]);
   });
 
+  it('loses their files when staff send the id in upper case', async () => {
+    const { id } = await createProspectReadyToSubmit();
+
+    await requestAs(await createStaff()).post(
+      `/staff/clients/${id.toUpperCase()}/deletion-request`,
+    );
+    await runDueJobs();
+
+    expect(await countStoredFiles()).toBe(0);
+  });
+
   it('can be deleted by staff', async () => {
     const client = await createClient({ state: 'prospect' });
 

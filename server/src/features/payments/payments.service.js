@@ -77,12 +77,11 @@ export async function chargePayment({ database, logger, paymentProcessor }, paym
   }
 }
 
-function assertSameRequest(payment, { amountCents, methodId, deviceId }) {
-  // PostgreSQL returns a UUID in lower case, whichever case the request used.
+function assertSameRequest(payment, { amountCents, methodId, deviceId = null }) {
   const isSameRequest =
     payment.amountCents === amountCents &&
-    payment.methodId === methodId.toLowerCase() &&
-    payment.deviceId === (deviceId?.toLowerCase() ?? null);
+    payment.methodId === methodId &&
+    payment.deviceId === deviceId;
   if (isSameRequest) return;
   throw new ConflictError(
     'IDEMPOTENCY_KEY_REUSED',

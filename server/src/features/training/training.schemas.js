@@ -28,7 +28,7 @@ export const videoUploadSchema = videoDetailsSchema.extend({
 });
 
 export const videoOrderSchema = z.object({
-  videoIds: z.array(idSchema.toLowerCase()).max(MAX_VIDEO_COUNT),
+  videoIds: z.array(idSchema).max(MAX_VIDEO_COUNT),
 });
 
 export const progressInputSchema = z.object({ watchedSec: z.int().min(0).max(MAX_DURATION_SEC) });
