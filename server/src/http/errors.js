@@ -60,3 +60,9 @@ export class UnavailableError extends HttpError {
     super(503, code, detail, { cause });
   }
 }
+
+/** @param {string} reference Names the lookup, such as `paymentId=${paymentId}`. */
+export function requireRecord(record, reference) {
+  if (!record) throw new NotFoundError(`${reference} does not exist`);
+  return record;
+}

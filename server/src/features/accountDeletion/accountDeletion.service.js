@@ -1,4 +1,4 @@
-import { ConflictError, NotFoundError } from '../../http/errors.js';
+import { ConflictError, requireRecord } from '../../http/errors.js';
 import { enqueueJob } from '../../jobs/jobQueue.js';
 import { deleteClientAccountRecords } from '../accountRecords/accountRecords.repository.js';
 import { cancelUpcomingAppointment } from '../appointments/appointments.service.js';
@@ -106,9 +106,7 @@ async function eraseClient(transaction, clientId) {
 }
 
 async function getDeletionRequest(database, requestId) {
-  const request = await findDeletionRequest(database, requestId);
-  if (!request) throw new NotFoundError(`requestId=${requestId} does not exist`);
-  return request;
+  return requireRecord(await findDeletionRequest(database, requestId), `requestId=${requestId}`);
 }
 
 /** A repeated call changes nothing. */

@@ -2,7 +2,7 @@ import { formatLocalDate, formatTimestamp } from '../../pdf/pdfDates.js';
 import { createDetailSection } from '../../pdf/pdfSection.js';
 import { formatDate } from '../../utils/dates.js';
 import { formatCents } from '../../utils/money.js';
-import { formatAddress, formatFullName } from '../clients/clientDetails.js';
+import { formatAddress, formatFullName } from '../clients/clientFormatting.js';
 import {
   buildAppointmentsSection,
   buildCreditsSection,

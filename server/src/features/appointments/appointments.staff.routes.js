@@ -3,7 +3,7 @@ import { createPageSchema, createSinglePage, newestFirstQuerySchema } from '../.
 import { NotFoundError } from '../../http/errors.js';
 import { dateSchema, idParamsSchema } from '../../http/schemas.js';
 import { getCentre } from '../centres/centres.service.js';
-import { findClient } from '../clients/clients.repository.js';
+import { getClient } from '../clients/clients.service.js';
 import { formatStaffAppointment } from './appointmentResponses.js';
 import {
   findAppointmentByCheckInCode,
@@ -77,8 +77,7 @@ export const appointmentsStaffRoutes = [
     query: newestFirstQuerySchema,
     response: createPageSchema(staffAppointmentSchema),
     async handler({ params, query }, { database }) {
-      const client = await findClient(database, params.id);
-      if (!client) throw new NotFoundError(`clientId=${params.id} does not exist`);
+      const client = await getClient(database, params.id);
       const page = await listClientAppointments(database, client.id, query);
       return { ...page, items: page.items.map(formatStaffAppointment) };
     },

@@ -1,4 +1,4 @@
-import { ClientStateError, ConflictError, NotFoundError } from '../../http/errors.js';
+import { ClientStateError, ConflictError, requireRecord } from '../../http/errors.js';
 import { INSTALLED_STATES, OPEN_STATES } from '../clients/clients.schemas.js';
 import { lockAccount } from '../ledger/ledger.service.js';
 import { DEFAULT_REMINDER_SETTINGS } from '../reminders/reminders.schemas.js';
@@ -20,8 +20,7 @@ async function reserveBookableSlot(transaction, { clientState, slotId, service }
   const allowedStates = service === 'installation' ? OPEN_STATES : INSTALLED_STATES;
   if (!allowedStates.includes(clientState)) throw new ClientStateError(clientState, allowedStates);
 
-  const slot = await findSlotWithCentre(transaction, slotId);
-  if (!slot) throw new NotFoundError(`slotId=${slotId} does not exist`);
+  const slot = requireRecord(await findSlotWithCentre(transaction, slotId), `slotId=${slotId}`);
   if (hasPassed(slot.startsAt) || !slot.isCentreActive) {
     throw new ConflictError(
       'SLOT_UNAVAILABLE',

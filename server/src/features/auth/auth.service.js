@@ -1,6 +1,5 @@
 import { consumeRateLimit } from '../../http/rateLimits.js';
-import { findClientByEmail, insertClient } from '../clients/clients.repository.js';
-import { insertAccount } from '../ledger/accounts.repository.js';
+import { findOrCreateClient } from '../clients/clients.service.js';
 import { sendOneTimeCode, verifyOneTimeCode } from './oneTimeCodes.service.js';
 import { createSession } from './sessions.service.js';
 
@@ -23,10 +22,7 @@ export async function completeSignIn(dependencies, { email, code, ipAddress }) {
   await verifyOneTimeCode(dependencies, { email, scope: SIGN_IN_SCOPE, code });
 
   return dependencies.database.runTransaction(async (transaction) => {
-    const newClient = await insertClient(transaction, { email, state: 'prospect' });
-    if (newClient) await insertAccount(transaction, newClient.id);
-    const client = newClient ?? (await findClientByEmail(transaction, email));
-    const token = await createSession(transaction, client.id);
-    return { token, clientId: client.id, isNewClient: newClient !== null };
+    const { clientId, isNewClient } = await findOrCreateClient(transaction, email);
+    return { token: await createSession(transaction, clientId), clientId, isNewClient };
   });
 }

@@ -1,5 +1,5 @@
 import { createSinglePage } from '../../db/pagination.js';
-import { NotFoundError } from '../../http/errors.js';
+import { requireRecord } from '../../http/errors.js';
 import { findCentre, listActiveCentres, updateCentre } from './centres.repository.js';
 import { locatePostcode } from './postcodes.js';
 import { listUtcOffsets } from './utcOffsets.js';
@@ -15,8 +15,7 @@ export async function searchCentres(database, postcode) {
 }
 
 export async function getCentre(database, centreId) {
-  const centre = await findCentre(database, centreId);
-  if (!centre) throw new NotFoundError(`centreId=${centreId} does not exist`);
+  const centre = requireRecord(await findCentre(database, centreId), `centreId=${centreId}`);
   return formatCentre(centre);
 }
 

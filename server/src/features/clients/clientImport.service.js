@@ -4,19 +4,15 @@ import { hashToken } from '../../utils/tokens.js';
 import { cancelUpcomingAppointment } from '../appointments/appointments.service.js';
 import { markDeviceActive, upsertDevice } from '../devices/devices.repository.js';
 import { deleteDraft } from '../enrolment/enrolment.repository.js';
-import { insertAccount, updateNextBillingDate } from '../ledger/accounts.repository.js';
+import { updateNextBillingDate } from '../ledger/accounts.repository.js';
 import { lockAccount, postLedgerEntry } from '../ledger/ledger.service.js';
 import { DEEP_LINKS } from '../notifications/deepLinks.js';
 import { createNotification } from '../notifications/notifications.service.js';
 import { getProgramSettings } from '../programSettings/programSettings.service.js';
 import { clearAwaitingDevice, insertVehicle } from '../vehicles/vehicles.repository.js';
 import { findClientImport, insertClientImport } from './clientImport.repository.js';
-import {
-  findClientByEmail,
-  insertClient,
-  updateClientDetails,
-  updateClientState,
-} from './clients.repository.js';
+import { updateClientDetails, updateClientState } from './clients.repository.js';
+import { findOrCreateClient } from './clients.service.js';
 
 async function importDevice(transaction, clientId, { serial, installedAt, vehicle }) {
   const { id: vehicleId } = await insertVehicle(transaction, clientId, vehicle);
@@ -55,9 +51,7 @@ async function convertProspect(transaction, clientId, input) {
 
 /** Resolves to the client's id. Repeating an identical `input` has no effect. */
 export async function importClient(transaction, input) {
-  const newClient = await insertClient(transaction, { email: input.email, state: 'prospect' });
-  if (newClient) await insertAccount(transaction, newClient.id);
-  const { id: clientId } = await findClientByEmail(transaction, input.email);
+  const { clientId, isNewClient } = await findOrCreateClient(transaction, input.email);
   const { clientState } = await lockAccount(transaction, clientId);
 
   const requestHash = hashToken(JSON.stringify(input));
@@ -76,7 +70,7 @@ export async function importClient(transaction, input) {
     body: 'We added your vehicle, device and balance to the app. You do not need to enrol again.',
     deepLink: DEEP_LINKS.home,
     // A bulk import sends no email to drivers who have never opened the app.
-    isEmailed: newClient === null,
+    isEmailed: !isNewClient,
   });
   return clientId;
 }

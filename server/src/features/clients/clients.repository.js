@@ -2,12 +2,12 @@ export const CLIENT_COLUMNS = `id, auth_subject, state, email, first_name, last_
   address_line, city, region, postal_code, licence_number, created_at`;
 
 /** Resolves to null if a client already has `email`. */
-export function insertClient(transaction, { email, state }) {
+export function insertProspect(transaction, email) {
   return transaction.queryRow(
-    `INSERT INTO clients (email, state, created_at) VALUES ($1, $2, $3)
+    `INSERT INTO clients (email, state, created_at) VALUES ($1, 'prospect', $2)
      ON CONFLICT (email) DO NOTHING
-     RETURNING ${CLIENT_COLUMNS}`,
-    [email, state, new Date()],
+     RETURNING id`,
+    [email, new Date()],
   );
 }
 

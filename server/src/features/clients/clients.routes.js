@@ -7,11 +7,12 @@ import { accountSchema } from '../ledger/ledger.schemas.js';
 import { paymentMethodSchema } from '../paymentMethods/paymentMethods.schemas.js';
 import { programTermSchema } from '../programTerms/programTerms.schemas.js';
 import { vehicleSchema } from '../vehicles/vehicles.schemas.js';
+import { getClientDetails } from './clientDetails.service.js';
 import { clientImportSchema } from './clientImport.schemas.js';
 import { importClient } from './clientImport.service.js';
 import { clientSchema, clientStateSchema } from './clients.schemas.js';
-import { changeClientState, getClientDetails } from './clients.service.js';
 import { searchClients } from './clientSearch.repository.js';
+import { changeClientState } from './stateChanges.service.js';
 
 const clientDetailsSchema = z
   .object({

@@ -1,4 +1,4 @@
-import { ClientStateError, ConflictError, NotFoundError } from '../../http/errors.js';
+import { ClientStateError, ConflictError, requireRecord } from '../../http/errors.js';
 import { startBilling } from '../billing/billing.service.js';
 import { updateClientState } from '../clients/clients.repository.js';
 import { ENROLLED_STATES } from '../clients/clients.schemas.js';
@@ -31,9 +31,7 @@ async function lockEnrolledAccount(transaction, clientId) {
 }
 
 async function getDevice(database, clientId, deviceId) {
-  const device = await findDevice(database, clientId, deviceId);
-  if (!device) throw new NotFoundError(`deviceId=${deviceId} does not exist`);
-  return device;
+  return requireRecord(await findDevice(database, clientId, deviceId), `deviceId=${deviceId}`);
 }
 
 function notifyOfDeviceChange(transaction, clientId, { title, body }) {

@@ -1,4 +1,4 @@
-import { ConflictError, NotFoundError } from '../../http/errors.js';
+import { ConflictError, requireRecord } from '../../http/errors.js';
 import { lockAccount } from '../ledger/ledger.service.js';
 import { DEEP_LINKS } from '../notifications/deepLinks.js';
 import { createNotification } from '../notifications/notifications.service.js';
@@ -31,9 +31,7 @@ function describeReview({ type, status, rejectReason }) {
 }
 
 export async function getStoredDocument(database, documentId) {
-  const document = await findStoredDocument(database, documentId);
-  if (!document) throw new NotFoundError(`documentId=${documentId} does not exist`);
-  return document;
+  return requireRecord(await findStoredDocument(database, documentId), `documentId=${documentId}`);
 }
 
 /**

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { createPageSchema, createSinglePage, oldestFirstQuerySchema } from '../../db/pagination.js';
-import { NotFoundError } from '../../http/errors.js';
 import { createTextSchema, idParamsSchema } from '../../http/schemas.js';
-import { findClient } from '../clients/clients.repository.js';
+import { getClient } from '../clients/clients.service.js';
 import { DOCUMENT_MIME_TYPES, sendDocumentFile } from './documentFiles.js';
 import { getStoredDocument, reviewDocument } from './documentReviews.service.js';
 import { listDocuments, listDocumentsByStatus } from './documents.repository.js';
@@ -30,8 +29,7 @@ export const documentsStaffRoutes = [
     params: idParamsSchema,
     response: createPageSchema(documentSchema),
     async handler({ params }, { database }) {
-      const client = await findClient(database, params.id);
-      if (!client) throw new NotFoundError(`clientId=${params.id} does not exist`);
+      const client = await getClient(database, params.id);
       return createSinglePage(await listDocuments(database, client.id));
     },
   },

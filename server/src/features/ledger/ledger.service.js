@@ -1,4 +1,4 @@
-import { NotFoundError } from '../../http/errors.js';
+import { requireRecord } from '../../http/errors.js';
 import { addDays, getToday } from '../../utils/dates.js';
 import { DEEP_LINKS } from '../notifications/deepLinks.js';
 import { createNotification } from '../notifications/notifications.service.js';
@@ -21,16 +21,12 @@ import {
 const DEFAULT_DAYS_UNTIL_DUE = 35;
 
 export async function getAccount(database, clientId) {
-  const account = await findAccount(database, clientId);
-  if (!account) throw new NotFoundError(`clientId=${clientId} does not exist`);
-  return account;
+  return requireRecord(await findAccount(database, clientId), `clientId=${clientId}`);
 }
 
 /** The first statement of every transaction that changes a client's money, cards or appointments. */
 export async function lockAccount(transaction, clientId) {
-  const account = await findAccountForUpdate(transaction, clientId);
-  if (!account) throw new NotFoundError(`clientId=${clientId} does not exist`);
-  return account;
+  return requireRecord(await findAccountForUpdate(transaction, clientId), `clientId=${clientId}`);
 }
 
 /**

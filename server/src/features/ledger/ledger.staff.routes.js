@@ -1,9 +1,9 @@
 import { createPageSchema, newestFirstQuerySchema } from '../../db/pagination.js';
 import { idempotencyHeadersSchema, idParamsSchema } from '../../http/schemas.js';
+import { getClient } from '../clients/clients.service.js';
 import { postAdjustment } from './adjustments.service.js';
 import { listLedgerEntries } from './ledger.repository.js';
 import { adjustmentInputSchema, ledgerEntrySchema } from './ledger.schemas.js';
-import { getAccount } from './ledger.service.js';
 
 export const ledgerStaffRoutes = [
   {
@@ -16,8 +16,8 @@ export const ledgerStaffRoutes = [
     query: newestFirstQuerySchema,
     response: createPageSchema(ledgerEntrySchema),
     async handler({ params, query }, { database }) {
-      const { clientId } = await getAccount(database, params.id);
-      return listLedgerEntries(database, clientId, query);
+      const client = await getClient(database, params.id);
+      return listLedgerEntries(database, client.id, query);
     },
   },
   {

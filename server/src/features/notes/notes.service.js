@@ -1,12 +1,14 @@
-import { ConflictError, NotFoundError } from '../../http/errors.js';
+import { ConflictError, requireRecord } from '../../http/errors.js';
 import { lockAccount } from '../ledger/ledger.service.js';
 import { DEEP_LINKS } from '../notifications/deepLinks.js';
 import { createNotification } from '../notifications/notifications.service.js';
 import { deleteNote, findNoteForUpdate, insertNote, updateNoteBody } from './notes.repository.js';
 
 async function lockEditableNote(transaction, clientId, noteId) {
-  const note = await findNoteForUpdate(transaction, clientId, noteId);
-  if (!note) throw new NotFoundError(`noteId=${noteId} does not exist`);
+  const note = requireRecord(
+    await findNoteForUpdate(transaction, clientId, noteId),
+    `noteId=${noteId}`,
+  );
   if (note.authorRole === 'staff') {
     throw new ConflictError('NOTE_WRITTEN_BY_STAFF', `noteId=${noteId} has authorRole=staff`);
   }

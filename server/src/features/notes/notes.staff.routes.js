@@ -1,9 +1,8 @@
 import { z } from 'zod';
 import { createPageSchema, newestFirstQuerySchema } from '../../db/pagination.js';
-import { NotFoundError } from '../../http/errors.js';
 import { idParamsSchema } from '../../http/schemas.js';
-import { findClient } from '../clients/clients.repository.js';
 import { clientSchema } from '../clients/clients.schemas.js';
+import { getClient } from '../clients/clients.service.js';
 import { listClientAuthoredNotes, listNotes } from './notes.repository.js';
 import { noteInputSchema, notePageSchema, noteSchema } from './notes.schemas.js';
 import { addStaffNote } from './notes.service.js';
@@ -37,8 +36,7 @@ export const notesStaffRoutes = [
     query: newestFirstQuerySchema,
     response: notePageSchema,
     async handler({ params, query }, { database }) {
-      const client = await findClient(database, params.id);
-      if (!client) throw new NotFoundError(`clientId=${params.id} does not exist`);
+      const client = await getClient(database, params.id);
       return listNotes(database, client.id, query);
     },
   },

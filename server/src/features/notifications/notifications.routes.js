@@ -1,5 +1,5 @@
 import { createPageSchema, newestFirstQuerySchema } from '../../db/pagination.js';
-import { NotFoundError } from '../../http/errors.js';
+import { requireRecord } from '../../http/errors.js';
 import { idParamsSchema } from '../../http/schemas.js';
 import {
   findNotification,
@@ -9,11 +9,6 @@ import {
 } from './notifications.repository.js';
 import { notificationSchema } from './notifications.schemas.js';
 import { notificationsStaffRoutes } from './notifications.staff.routes.js';
-
-function requireNotification(notification, notificationId) {
-  if (!notification) throw new NotFoundError(`notificationId=${notificationId} does not exist`);
-  return notification;
-}
 
 export const notificationsRoutes = [
   {
@@ -34,8 +29,10 @@ export const notificationsRoutes = [
     access: 'client',
     params: idParamsSchema,
     response: notificationSchema,
-    handler: async ({ client, params }, { database }) =>
-      requireNotification(await findNotification(database, client.id, params.id), params.id),
+    async handler({ client, params }, { database }) {
+      const notification = await findNotification(database, client.id, params.id);
+      return requireRecord(notification, `notificationId=${params.id}`);
+    },
   },
   {
     method: 'post',
@@ -45,8 +42,10 @@ export const notificationsRoutes = [
     access: 'client',
     params: idParamsSchema,
     response: notificationSchema,
-    handler: async ({ client, params }, { database }) =>
-      requireNotification(await markNotificationRead(database, client.id, params.id), params.id),
+    async handler({ client, params }, { database }) {
+      const notification = await markNotificationRead(database, client.id, params.id);
+      return requireRecord(notification, `notificationId=${params.id}`);
+    },
   },
   {
     method: 'post',

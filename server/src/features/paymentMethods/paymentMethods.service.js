@@ -1,4 +1,4 @@
-import { ConflictError, NotFoundError, UnprocessableError } from '../../http/errors.js';
+import { ConflictError, requireRecord, UnprocessableError } from '../../http/errors.js';
 import { consumeRateLimit } from '../../http/rateLimits.js';
 import { LIMITS } from '../../limits.js';
 import { getToday } from '../../utils/dates.js';
@@ -27,9 +27,10 @@ function formatPaymentMethod({ clientId, processorRef, ...method }, today) {
 }
 
 export async function getPaymentMethod(database, clientId, methodId) {
-  const method = await findPaymentMethod(database, clientId, methodId);
-  if (!method) throw new NotFoundError(`methodId=${methodId} does not exist`);
-  return method;
+  return requireRecord(
+    await findPaymentMethod(database, clientId, methodId),
+    `methodId=${methodId}`,
+  );
 }
 
 export function assertCardUnexpired(card, today) {

@@ -1,4 +1,4 @@
-import { ConflictError, NotFoundError } from '../../http/errors.js';
+import { ConflictError, requireRecord } from '../../http/errors.js';
 import { enqueueJob } from '../../jobs/jobQueue.js';
 import { addDuration } from '../../utils/dates.js';
 import { findPayment } from './payments.repository.js';
@@ -59,8 +59,7 @@ export async function reconcileNewPayment(dependencies, paymentId) {
 /** Resolves to the failed payment. A result from the processor takes precedence. */
 export async function failUnresolvedPayment(dependencies, paymentId) {
   const { database } = dependencies;
-  const payment = await findPayment(database, paymentId);
-  if (!payment) throw new NotFoundError(`paymentId=${paymentId} does not exist`);
+  const payment = requireRecord(await findPayment(database, paymentId), `paymentId=${paymentId}`);
   if (payment.status === 'pending' && !hasReachedAge(payment, STAFF_FAILURE_AGE)) {
     throw new ConflictError(
       'PAYMENT_TOO_RECENT',

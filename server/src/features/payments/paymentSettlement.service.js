@@ -1,9 +1,9 @@
 import { enqueueJob } from '../../jobs/jobQueue.js';
+import { findDevice } from '../devices/devices.repository.js';
 import { lockAccount, postLedgerEntry } from '../ledger/ledger.service.js';
 import { formatCardLabel } from '../paymentMethods/cards.js';
 import { findRefundByPayment } from '../refunds/refunds.repository.js';
 import { recordRefund } from '../refunds/refunds.service.js';
-import { findDeviceStatus } from '../unlockCodes/unlockCodes.repository.js';
 import { issueUnlockCode } from '../unlockCodes/unlockCodes.service.js';
 import { notifyPaymentEvent } from './paymentNotifications.service.js';
 import { findPayment, markPaymentChargedLate, updatePaymentResult } from './payments.repository.js';
@@ -20,7 +20,8 @@ async function applyToBalance(transaction, payment) {
 }
 
 async function fulfilUnlockPurchase(transaction, payment) {
-  if ((await findDeviceStatus(transaction, payment.clientId, payment.deviceId)) === 'active') {
+  const device = await findDevice(transaction, payment.clientId, payment.deviceId);
+  if (device.status === 'active') {
     await notifyPaymentEvent(transaction, payment, 'codeIssued');
     await issueUnlockCode(transaction, payment);
   } else {

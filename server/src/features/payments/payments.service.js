@@ -1,4 +1,4 @@
-import { ConflictError, NotFoundError, UnprocessableError } from '../../http/errors.js';
+import { ConflictError, requireRecord, UnprocessableError } from '../../http/errors.js';
 import { LIMITS } from '../../limits.js';
 import { getToday } from '../../utils/dates.js';
 import { lockAccount } from '../ledger/ledger.service.js';
@@ -16,8 +16,10 @@ import {
 import { settlePayment } from './paymentSettlement.service.js';
 
 export async function getPaymentDetails(database, clientId, paymentId) {
-  const payment = await findPaymentDetails(database, clientId, paymentId);
-  if (!payment) throw new NotFoundError(`paymentId=${paymentId} does not exist`);
+  const payment = requireRecord(
+    await findPaymentDetails(database, clientId, paymentId),
+    `paymentId=${paymentId}`,
+  );
   return { ...payment, unlockCode: await findUnlockCodeByPayment(database, paymentId) };
 }
 

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { emailSchema } from '../../http/schemas.js';
 import { oneTimeCodeSchema } from '../auth/auth.schemas.js';
-import { findClient } from '../clients/clients.repository.js';
 import { clientSchema } from '../clients/clients.schemas.js';
+import { getClient } from '../clients/clients.service.js';
 import { contactDetailsSchema } from '../clients/personalDetails.schemas.js';
 import { completeEmailChange, startEmailChange, updateContactDetails } from './profile.service.js';
 import { profileStaffRoutes } from './profile.staff.routes.js';
@@ -15,7 +15,7 @@ export const profileRoutes = [
     summary: "Read the client's profile",
     access: 'client',
     response: clientSchema,
-    handler: ({ client }, { database }) => findClient(database, client.id),
+    handler: ({ client }, { database }) => getClient(database, client.id),
   },
   {
     method: 'patch',

@@ -3,7 +3,8 @@ import { consumeRateLimit } from '../../http/rateLimits.js';
 import { enqueueJob } from '../../jobs/jobQueue.js';
 import { sendOneTimeCode, verifyOneTimeCode } from '../auth/oneTimeCodes.service.js';
 import { deleteClientSessions } from '../auth/sessions.repository.js';
-import { findClient, updateClientDetails } from '../clients/clients.repository.js';
+import { updateClientDetails } from '../clients/clients.repository.js';
+import { getClient } from '../clients/clients.service.js';
 import { mergeDraft } from '../enrolment/enrolment.repository.js';
 import { lockAccount } from '../ledger/ledger.service.js';
 import { DEEP_LINKS } from '../notifications/deepLinks.js';
@@ -24,7 +25,7 @@ async function saveDetails(transaction, { clientId, clientState }, details) {
 
 /** Revokes every session but `exceptSessionId`. Has no effect if the client already has `email`. */
 async function replaceEmail(transaction, clientId, { email, exceptSessionId }) {
-  const { email: previousEmail } = await findClient(transaction, clientId);
+  const { email: previousEmail } = await getClient(transaction, clientId);
   if (email === previousEmail) return;
 
   try {
@@ -46,7 +47,7 @@ export function updateContactDetails(database, clientId, details) {
 /** Behaves the same whether or not another client has `email`. */
 export async function startEmailChange(dependencies, clientId, email) {
   const { database } = dependencies;
-  if (email === (await findClient(database, clientId)).email) {
+  if (email === (await getClient(database, clientId)).email) {
     throw new UnprocessableError('EMAIL_UNCHANGED', "email is the client's current address");
   }
   await consumeRateLimit(database, EMAIL_CHANGE_LIMIT, clientId);
@@ -64,7 +65,7 @@ export async function completeEmailChange(dependencies, client, { email, code })
   return dependencies.database.runTransaction(async (transaction) => {
     await lockAccount(transaction, client.id);
     await replaceEmail(transaction, client.id, { email, exceptSessionId: client.sessionId });
-    return findClient(transaction, client.id);
+    return getClient(transaction, client.id);
   });
 }
 

@@ -1,7 +1,7 @@
 import { formatTimestamp } from '../../pdf/pdfDates.js';
 import { createDetailSection } from '../../pdf/pdfSection.js';
 import { formatCents } from '../../utils/money.js';
-import { formatAddress, formatFullName } from '../clients/clientDetails.js';
+import { formatAddress, formatFullName } from '../clients/clientFormatting.js';
 import { formatCardLabel } from '../paymentMethods/cards.js';
 
 export const PURPOSE_LABELS = {

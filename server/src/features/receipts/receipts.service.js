@@ -1,4 +1,4 @@
-import { NotFoundError } from '../../http/errors.js';
+import { requireRecord } from '../../http/errors.js';
 import { PDF_CONTENT_TYPE, renderPdf } from '../../pdf/renderPdf.js';
 import { findClient } from '../clients/clients.repository.js';
 import { renderEmail } from '../emails/emails.layout.js';
@@ -8,8 +8,10 @@ import { buildReceiptContent, buildReceiptEmail } from './receiptContent.js';
 
 /** Loads what a receipt shows, which excludes the unlock code. */
 export async function getReceipt(database, clientId, paymentId) {
-  const payment = await findPaymentDetails(database, clientId, paymentId);
-  if (!payment) throw new NotFoundError(`paymentId=${paymentId} does not exist`);
+  const payment = requireRecord(
+    await findPaymentDetails(database, clientId, paymentId),
+    `paymentId=${paymentId}`,
+  );
   return {
     payment,
     client: await findClient(database, clientId),

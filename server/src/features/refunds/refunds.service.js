@@ -1,4 +1,4 @@
-import { ConflictError, NotFoundError } from '../../http/errors.js';
+import { ConflictError, requireRecord } from '../../http/errors.js';
 import { enqueueJob } from '../../jobs/jobQueue.js';
 import { lockAccount, postLedgerEntry } from '../ledger/ledger.service.js';
 import { formatCardLabel } from '../paymentMethods/cards.js';
@@ -85,8 +85,7 @@ async function recordStaffRefund(transaction, payment) {
 
 export async function refundPayment(dependencies, paymentId) {
   const { database } = dependencies;
-  const payment = await findPayment(database, paymentId);
-  if (!payment) throw new NotFoundError(`paymentId=${paymentId} does not exist`);
+  const payment = requireRecord(await findPayment(database, paymentId), `paymentId=${paymentId}`);
   const refund = await database.runTransaction((transaction) =>
     recordStaffRefund(transaction, payment),
   );

@@ -1,5 +1,5 @@
 import { createSinglePage } from '../../db/pagination.js';
-import { ConflictError, NotFoundError } from '../../http/errors.js';
+import { ConflictError, requireRecord } from '../../http/errors.js';
 import { formatZonedInstant } from '../../utils/dates.js';
 import { getCentre } from '../centres/centres.service.js';
 import { getUtcOffset } from '../centres/utcOffsets.js';
@@ -57,8 +57,7 @@ export async function changeSlotCapacity(database, slotId, capacity) {
   const updatedSlot = await updateSlotCapacity(database, slotId, capacity);
   if (updatedSlot) return formatSlot(updatedSlot, await getCentre(database, updatedSlot.centreId));
 
-  const slot = await findSlot(database, slotId);
-  if (!slot) throw new NotFoundError(`slotId=${slotId} does not exist`);
+  const slot = requireRecord(await findSlot(database, slotId), `slotId=${slotId}`);
   throw new ConflictError(
     'CAPACITY_BELOW_BOOKED',
     `capacity=${capacity} is less than booked=${slot.booked}`,

@@ -3,7 +3,7 @@ import { fileTypeFromFile } from 'file-type';
 import { createSinglePage } from '../../db/pagination.js';
 import {
   ConflictError,
-  NotFoundError,
+  requireRecord,
   UnprocessableError,
   ValidationError,
 } from '../../http/errors.js';
@@ -28,17 +28,12 @@ function getCompletionThresholdSec({ durationSec }) {
   return Math.ceil((durationSec * COMPLETION_PERCENT) / 100);
 }
 
-function requireVideoRow(row, videoId) {
-  if (!row) throw new NotFoundError(`videoId=${videoId} does not exist`);
-  return row;
-}
-
 function formatVideo(video) {
   return { ...video, url: `/training-videos/${video.id}/media` };
 }
 
 export async function getVideo(database, videoId) {
-  return requireVideoRow(await findVideo(database, videoId), videoId);
+  return requireRecord(await findVideo(database, videoId), `videoId=${videoId}`);
 }
 
 export async function getClientVideos(database, clientId) {
@@ -57,7 +52,7 @@ export async function recordProgress(database, { clientId, videoId, watchedSec }
     watchedSec: Math.min(watchedSec, video.durationSec),
     completed: watchedSec >= getCompletionThresholdSec(video),
   });
-  return requireVideoRow(progress, videoId);
+  return requireRecord(progress, `videoId=${videoId}`);
 }
 
 /** @param {{ path: string, size: number }} file */
@@ -87,7 +82,10 @@ export async function publishVideo({ database, fileStore }, details, file) {
 
 export function editVideo(database, videoId, changes) {
   return database.runTransaction(async (transaction) => {
-    const video = requireVideoRow(await updateVideo(transaction, videoId, changes), videoId);
+    const video = requireRecord(
+      await updateVideo(transaction, videoId, changes),
+      `videoId=${videoId}`,
+    );
     // A client who played to the end under an overstated durationSec has no progress left to send.
     if (changes.durationSec) {
       await completeProgressFromThreshold(transaction, videoId, getCompletionThresholdSec(video));
@@ -106,6 +104,6 @@ export async function reorderVideos(database, videoIds) {
 }
 
 export async function removeVideo({ database, fileStore }, videoId) {
-  const { storageKey } = requireVideoRow(await deleteVideo(database, videoId), videoId);
+  const { storageKey } = requireRecord(await deleteVideo(database, videoId), `videoId=${videoId}`);
   await fileStore.deleteFile(storageKey);
 }

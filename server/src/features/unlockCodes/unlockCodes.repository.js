@@ -61,12 +61,3 @@ export function listFeedEntries(database, { cursor, limit }) {
     [cursor, limit],
   );
 }
-
-/** Resolves to null unless the client owns the device. */
-export async function findDeviceStatus(database, clientId, deviceId) {
-  const device = await database.queryRow(
-    'SELECT status FROM devices WHERE client_id = $1 AND id = $2',
-    [clientId, deviceId],
-  );
-  return device?.status ?? null;
-}

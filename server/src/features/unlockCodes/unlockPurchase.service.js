@@ -1,7 +1,7 @@
-import { ClientStateError, ConflictError, NotFoundError } from '../../http/errors.js';
+import { ClientStateError, ConflictError, requireRecord } from '../../http/errors.js';
 import { INSTALLED_STATES } from '../clients/clients.schemas.js';
+import { findDevice } from '../devices/devices.repository.js';
 import { submitPayment } from '../payments/payments.service.js';
-import { findDeviceStatus } from './unlockCodes.repository.js';
 
 function assertCurrentFee(expectedFeeCents, { unlockFeeCents }) {
   if (unlockFeeCents === null) {
@@ -16,8 +16,8 @@ function assertCurrentFee(expectedFeeCents, { unlockFeeCents }) {
 }
 
 async function assertActiveDevice(transaction, clientId, deviceId) {
-  const status = await findDeviceStatus(transaction, clientId, deviceId);
-  if (!status) throw new NotFoundError(`deviceId=${deviceId} does not exist`);
+  const device = await findDevice(transaction, clientId, deviceId);
+  const { status } = requireRecord(device, `deviceId=${deviceId}`);
   if (status !== 'active') {
     throw new ConflictError('DEVICE_NOT_ACTIVE', `deviceId=${deviceId} has status=${status}`);
   }

@@ -1,4 +1,4 @@
-import { ConflictError, NotFoundError } from '../../http/errors.js';
+import { ConflictError, requireRecord } from '../../http/errors.js';
 import { LIMITS } from '../../limits.js';
 import { listDevices } from '../devices/devices.repository.js';
 import { lockAccount } from '../ledger/ledger.service.js';
@@ -21,9 +21,7 @@ export async function listVehiclesWithDevice(database, clientId) {
 }
 
 export async function assertVehicleExists(database, clientId, vehicleId) {
-  if (!(await findVehicle(database, clientId, vehicleId))) {
-    throw new NotFoundError(`vehicleId=${vehicleId} does not exist`);
-  }
+  requireRecord(await findVehicle(database, clientId, vehicleId), `vehicleId=${vehicleId}`);
 }
 
 function assertVinUnused(vehicles, vin) {
