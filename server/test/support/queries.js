@@ -1,3 +1,4 @@
+import { vi } from 'vitest';
 import { database } from './testServer.js';
 
 export function getAccount(client) {
@@ -26,4 +27,10 @@ export async function dumpDatabase() {
     "SELECT schemaname || '.' || relname AS name FROM pg_stat_user_tables",
   );
   return JSON.stringify(await Promise.all(tables.map(({ name }) => listRows(name))));
+}
+
+export function waitUntilBlockedOnLock() {
+  const sql =
+    "SELECT 1 FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
+  return vi.waitUntil(() => database.queryRow(sql), { timeout: 20_000 });
 }

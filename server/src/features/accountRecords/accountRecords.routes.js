@@ -4,7 +4,7 @@ import { idParamsSchema, idSchema, instantSchema } from '../../http/schemas.js';
 import { sendFile } from '../../http/sendFile.js';
 import { PDF_CONTENT_TYPE } from '../../pdf/renderPdf.js';
 import { formatPhoneNumber } from '../../utils/phoneNumbers.js';
-import { PAYMENT_STATES } from '../clients/clients.schemas.js';
+import { PAYMENT_STATES } from '../clients/clientStates.js';
 import { getProgramSettings } from '../programSettings/programSettings.service.js';
 import {
   createAccountRecord,

@@ -1,6 +1,6 @@
 import { createPageSchema, newestFirstQuerySchema } from '../../db/pagination.js';
 import { idParamsSchema } from '../../http/schemas.js';
-import { OPEN_STATES } from '../clients/clients.schemas.js';
+import { OPEN_STATES } from '../clients/clientStates.js';
 import { reminderSettingsSchema } from '../reminders/reminders.schemas.js';
 import { assertChannelsConfigured } from '../reminders/reminders.service.js';
 import { formatAppointment } from './appointmentResponses.js';

@@ -1,5 +1,5 @@
-import { ClientStateError, ConflictError, requireRecord } from '../../http/errors.js';
-import { INSTALLED_STATES, OPEN_STATES } from '../clients/clients.schemas.js';
+import { ConflictError, requireRecord } from '../../http/errors.js';
+import { assertClientState, INSTALLED_STATES, OPEN_STATES } from '../clients/clientStates.js';
 import { lockAccount } from '../ledger/ledger.service.js';
 import { DEFAULT_REMINDER_SETTINGS } from '../reminders/reminders.schemas.js';
 import { syncReminderJobs } from '../reminders/reminders.service.js';
@@ -18,7 +18,7 @@ import { hasPassed } from './appointmentTimes.js';
 /** Applies every booking rule, for a new appointment and a reschedule alike. */
 async function reserveBookableSlot(transaction, { clientState, slotId, service }) {
   const allowedStates = service === 'installation' ? OPEN_STATES : INSTALLED_STATES;
-  if (!allowedStates.includes(clientState)) throw new ClientStateError(clientState, allowedStates);
+  assertClientState({ clientState }, allowedStates);
 
   const slot = requireRecord(await findSlotWithCentre(transaction, slotId), `slotId=${slotId}`);
   if (hasPassed(slot.startsAt) || !slot.isCentreActive) {

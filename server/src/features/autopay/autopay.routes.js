@@ -1,4 +1,4 @@
-import { ENROLLED_STATES } from '../clients/clients.schemas.js';
+import { ENROLLED_STATES } from '../clients/clientStates.js';
 import { autopayInputSchema, autopaySchema } from './autopay.schemas.js';
 import { getAutopay, saveAutopay } from './autopay.service.js';
 

@@ -1,8 +1,7 @@
 import { DateTime } from 'luxon';
-import { ClientStateError } from '../../http/errors.js';
 import { formatDate, getToday } from '../../utils/dates.js';
 import { getNextRunDate, LAST_COMMON_DAY } from '../billing/billingSchedule.js';
-import { ENROLLED_STATES } from '../clients/clients.schemas.js';
+import { assertClientState, ENROLLED_STATES } from '../clients/clientStates.js';
 import { findAccount } from '../ledger/accounts.repository.js';
 import { lockAccount } from '../ledger/ledger.service.js';
 import { DEEP_LINKS } from '../notifications/deepLinks.js';
@@ -68,10 +67,7 @@ export async function getAutopay(database, clientId) {
   };
 }
 
-async function enableAutopay(transaction, { clientId, clientState }, { methodId, chargeDay }) {
-  if (!ENROLLED_STATES.includes(clientState)) {
-    throw new ClientStateError(clientState, ENROLLED_STATES);
-  }
+async function enableAutopay(transaction, clientId, { methodId, chargeDay }) {
   const method = await getPaymentMethod(transaction, clientId, methodId);
   const autopay = (await findAutopay(transaction, clientId)) ?? INITIAL_AUTOPAY;
   if (autopay.methodId === method.id && autopay.chargeDay === chargeDay) return;
@@ -107,8 +103,8 @@ export async function disableAutopay(transaction, clientId) {
 
 export function saveAutopay(database, clientId, input) {
   return database.runTransaction(async (transaction) => {
-    const account = await lockAccount(transaction, clientId);
-    if (input.enabled) await enableAutopay(transaction, account, input);
+    assertClientState(await lockAccount(transaction, clientId), ENROLLED_STATES);
+    if (input.enabled) await enableAutopay(transaction, clientId, input);
     else await disableAutopay(transaction, clientId);
     return getAutopay(transaction, clientId);
   });

@@ -4,7 +4,7 @@ import { LIMITS } from '../../limits.js';
 import { LAST_COMMON_DAY } from '../billing/billingSchedule.js';
 import { serialSchema } from '../devices/devices.schemas.js';
 import { vehicleInputSchema } from '../vehicles/vehicles.schemas.js';
-import { INSTALLED_STATES } from './clients.schemas.js';
+import { INSTALLED_STATES } from './clientStates.js';
 import { personalDetailsSchema } from './personalDetails.schemas.js';
 
 const importedDeviceSchema = z.object({

@@ -1,11 +1,6 @@
 import { z } from 'zod';
 import { dateSchema, idSchema, instantSchema } from '../../http/schemas.js';
-
-export const CLIENT_STATES = ['prospect', 'enrolled_pending', 'installed', 'suspended', 'closed'];
-export const OPEN_STATES = ['prospect', 'enrolled_pending', 'installed', 'suspended'];
-export const PAYMENT_STATES = ['enrolled_pending', 'installed', 'suspended', 'closed'];
-export const ENROLLED_STATES = ['enrolled_pending', 'installed', 'suspended'];
-export const INSTALLED_STATES = ['installed', 'suspended'];
+import { CLIENT_STATES } from './clientStates.js';
 
 export const clientStateSchema = z.enum(CLIENT_STATES).meta({ id: 'ClientState' });
 

@@ -1,7 +1,7 @@
-import { ClientStateError, ConflictError, requireRecord } from '../../http/errors.js';
+import { ConflictError, requireRecord } from '../../http/errors.js';
 import { startBilling } from '../billing/billing.service.js';
 import { updateClientState } from '../clients/clients.repository.js';
-import { ENROLLED_STATES } from '../clients/clients.schemas.js';
+import { assertClientState, ENROLLED_STATES } from '../clients/clientStates.js';
 import { lockAccount } from '../ledger/ledger.service.js';
 import { DEEP_LINKS } from '../notifications/deepLinks.js';
 import { createNotification } from '../notifications/notifications.service.js';
@@ -22,14 +22,6 @@ export const ADD_DEVICE_ERRORS = {
   409: ['VEHICLE_HAS_DEVICE', 'SERIAL_IN_USE'],
 };
 
-async function lockEnrolledAccount(transaction, clientId) {
-  const account = await lockAccount(transaction, clientId);
-  if (!ENROLLED_STATES.includes(account.clientState)) {
-    throw new ClientStateError(account.clientState, ENROLLED_STATES);
-  }
-  return account;
-}
-
 async function getDevice(database, clientId, deviceId) {
   return requireRecord(await findDevice(database, clientId, deviceId), `deviceId=${deviceId}`);
 }
@@ -47,7 +39,7 @@ function notifyOfDeviceChange(transaction, clientId, { title, body }) {
 
 /** Assigns a pending device to the vehicle. Idempotent for the same `serial`. */
 export async function addDevice(transaction, { clientId, vehicleId, serial }) {
-  await lockEnrolledAccount(transaction, clientId);
+  assertClientState(await lockAccount(transaction, clientId), ENROLLED_STATES);
   await assertVehicleExists(transaction, clientId, vehicleId);
   const activeDevice = await findActiveDeviceInVehicle(transaction, vehicleId);
   if (activeDevice && activeDevice.serial !== serial) {
@@ -62,7 +54,8 @@ export async function addDevice(transaction, { clientId, vehicleId, serial }) {
 
 /** Records the installation of a pending device. Idempotent. */
 export async function activateDevice(transaction, { clientId, deviceId }) {
-  const { clientState } = await lockEnrolledAccount(transaction, clientId);
+  const account = await lockAccount(transaction, clientId);
+  assertClientState(account, ENROLLED_STATES);
   const device = await getDevice(transaction, clientId, deviceId);
   if (device.status === 'active') return device;
   if (device.status === 'removed') {
@@ -71,7 +64,7 @@ export async function activateDevice(transaction, { clientId, deviceId }) {
 
   await markDeviceActive(transaction, deviceId, new Date());
   await clearAwaitingDevice(transaction, device.vehicleId);
-  if (clientState === 'enrolled_pending') {
+  if (account.clientState === 'enrolled_pending') {
     await updateClientState(transaction, clientId, 'installed');
   }
   await startBilling(transaction, clientId);

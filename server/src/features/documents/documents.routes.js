@@ -4,7 +4,7 @@ import { NotFoundError } from '../../http/errors.js';
 import { createMultipartMiddleware, MULTIPART_ERRORS } from '../../http/multipart.js';
 import { idParamsSchema } from '../../http/schemas.js';
 import { LIMITS } from '../../limits.js';
-import { OPEN_STATES } from '../clients/clients.schemas.js';
+import { OPEN_STATES } from '../clients/clientStates.js';
 import { DOCUMENT_MIME_TYPES, sendDocumentFile } from './documentFiles.js';
 import { findStoredDocument, listDocuments } from './documents.repository.js';
 import { documentInputSchema, documentSchema } from './documents.schemas.js';

@@ -3,6 +3,7 @@ import { storeTemporaryFile } from '../../http/multipart.js';
 import { enqueueJob, removeJob } from '../../jobs/jobQueue.js';
 import { LIMITS } from '../../limits.js';
 import { addDuration } from '../../utils/dates.js';
+import { assertClientState, OPEN_STATES } from '../clients/clientStates.js';
 import { lockAccount } from '../ledger/ledger.service.js';
 import { createStorageKey, prepareDocumentFile } from './documentFiles.js';
 import {
@@ -25,7 +26,7 @@ export async function deleteUnreferencedFile({ database, fileStore }, storageKey
 }
 
 async function recordDocument(transaction, upload) {
-  await lockAccount(transaction, upload.clientId);
+  assertClientState(await lockAccount(transaction, upload.clientId), OPEN_STATES);
   for (const replacedKey of await deleteReplacedDocuments(transaction, upload)) {
     await enqueueFileDeletion(transaction, replacedKey, new Date());
   }

@@ -1,4 +1,4 @@
-import { ClientStateError, UnprocessableError } from '../../http/errors.js';
+import { UnprocessableError } from '../../http/errors.js';
 import { formatDate } from '../../utils/dates.js';
 import { formatCents } from '../../utils/money.js';
 import {
@@ -6,6 +6,7 @@ import {
   updateClientDetails,
   updateClientState,
 } from '../clients/clients.repository.js';
+import { assertClientState } from '../clients/clientStates.js';
 import { lockAccount, postLedgerEntry } from '../ledger/ledger.service.js';
 import { DEEP_LINKS } from '../notifications/deepLinks.js';
 import { createNotification } from '../notifications/notifications.service.js';
@@ -25,8 +26,7 @@ export async function getDraft(database, clientId) {
 
 export function updateDraft(database, clientId, changes) {
   return database.runTransaction(async (transaction) => {
-    const { clientState } = await lockAccount(transaction, clientId);
-    if (clientState !== 'prospect') throw new ClientStateError(clientState, ['prospect']);
+    assertClientState(await lockAccount(transaction, clientId), ['prospect']);
 
     const draft = await mergeDraft(transaction, clientId, changes);
     // A prospect can book before submitting, so staff and reminders need the name and phone now.

@@ -1,6 +1,6 @@
 import { newestFirstQuerySchema } from '../../db/pagination.js';
 import { idParamsSchema } from '../../http/schemas.js';
-import { OPEN_STATES } from '../clients/clients.schemas.js';
+import { OPEN_STATES } from '../clients/clientStates.js';
 import { listNotes } from './notes.repository.js';
 import { noteInputSchema, notePageSchema, noteSchema } from './notes.schemas.js';
 import { addClientNote, deleteClientNote, editClientNote } from './notes.service.js';

@@ -1,4 +1,5 @@
 import { ConflictError, requireRecord } from '../../http/errors.js';
+import { assertClientState, OPEN_STATES } from '../clients/clientStates.js';
 import { lockAccount } from '../ledger/ledger.service.js';
 import { DEEP_LINKS } from '../notifications/deepLinks.js';
 import { createNotification } from '../notifications/notifications.service.js';
@@ -20,7 +21,7 @@ async function lockEditableNote(transaction, clientId, noteId) {
 
 export function addClientNote(database, clientId, body) {
   return database.runTransaction(async (transaction) => {
-    await lockAccount(transaction, clientId);
+    assertClientState(await lockAccount(transaction, clientId), OPEN_STATES);
     return insertNote(transaction, { clientId, authorRole: 'client', body });
   });
 }

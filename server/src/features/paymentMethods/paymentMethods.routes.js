@@ -1,6 +1,6 @@
 import { createPageSchema, createSinglePage } from '../../db/pagination.js';
 import { idParamsSchema } from '../../http/schemas.js';
-import { PAYMENT_STATES } from '../clients/clients.schemas.js';
+import { PAYMENT_STATES } from '../clients/clientStates.js';
 import { cardInputSchema, paymentMethodSchema } from './paymentMethods.schemas.js';
 import { addCard, listSavedCards, removeCard, setDefaultCard } from './paymentMethods.service.js';
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createPage, createPageSchema, newestFirstQuerySchema } from '../../db/pagination.js';
 import { idempotencyHeadersSchema, idParamsSchema } from '../../http/schemas.js';
-import { PAYMENT_STATES } from '../clients/clients.schemas.js';
+import { PAYMENT_STATES } from '../clients/clientStates.js';
 import { listPayments } from './payments.repository.js';
 import {
   paymentDetailsSchema,

@@ -11,6 +11,7 @@ export async function deleteSmsOptOut(database, phone) {
   await database.executeStatement('DELETE FROM sms_opt_outs WHERE phone = $1', [phone]);
 }
 
-export function listClientsByPhone(database, phone) {
-  return database.queryRows('SELECT id FROM clients WHERE phone = $1', [phone]);
+/** The clients are locked against deletion, which would otherwise roll the opt-out back. */
+export function listClientsByPhone(transaction, phone) {
+  return transaction.queryRows('SELECT id FROM clients WHERE phone = $1 FOR KEY SHARE', [phone]);
 }

@@ -58,12 +58,13 @@ export function deleteVideo(database, videoId) {
   ]);
 }
 
-/** Progress never decreases. Resolves to null when the video has been deleted. */
+/** Progress never decreases. Resolves to null when the client or the video has been deleted. */
 export function upsertProgress(database, { clientId, videoId, watchedSec, completed }) {
   return database.queryRow(
     `INSERT INTO video_progress AS progress
        (client_id, video_id, watched_sec, completed, completed_at)
-     SELECT $1, id, $3, $4, $5 FROM training_videos WHERE id = $2 FOR KEY SHARE
+     SELECT clients.id, videos.id, $3, $4, $5 FROM clients, training_videos AS videos
+     WHERE clients.id = $1 AND videos.id = $2 FOR KEY SHARE
      ON CONFLICT (client_id, video_id) DO UPDATE
      SET watched_sec = greatest(progress.watched_sec, excluded.watched_sec),
        completed = progress.completed OR excluded.completed,

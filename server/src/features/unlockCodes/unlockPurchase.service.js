@@ -1,5 +1,5 @@
-import { ClientStateError, ConflictError, requireRecord } from '../../http/errors.js';
-import { INSTALLED_STATES } from '../clients/clients.schemas.js';
+import { ConflictError, requireRecord } from '../../http/errors.js';
+import { assertClientState, INSTALLED_STATES } from '../clients/clientStates.js';
 import { findDevice } from '../devices/devices.repository.js';
 import { submitPayment } from '../payments/payments.service.js';
 
@@ -26,9 +26,7 @@ async function assertActiveDevice(transaction, clientId, deviceId) {
 export async function buyUnlockCode(dependencies, clientId, { expectedFeeCents, ...request }) {
   // The state is checked here and not by the route, so that a repeated request bypasses the check.
   async function assertAllowed({ transaction, account, settings }) {
-    if (!INSTALLED_STATES.includes(account.clientState)) {
-      throw new ClientStateError(account.clientState, INSTALLED_STATES);
-    }
+    assertClientState(account, INSTALLED_STATES);
     await assertActiveDevice(transaction, clientId, request.deviceId);
     assertCurrentFee(expectedFeeCents, settings);
   }

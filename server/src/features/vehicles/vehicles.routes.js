@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createPageSchema, createSinglePage } from '../../db/pagination.js';
-import { ENROLLED_STATES } from '../clients/clients.schemas.js';
+import { ENROLLED_STATES } from '../clients/clientStates.js';
 import { deviceSummarySchema } from '../devices/devices.schemas.js';
 import { vehicleInputSchema, vehicleSchema } from './vehicles.schemas.js';
 import { addVehicle, listVehiclesWithDevice } from './vehicles.service.js';

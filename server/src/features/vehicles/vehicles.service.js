@@ -1,5 +1,6 @@
 import { ConflictError, requireRecord } from '../../http/errors.js';
 import { LIMITS } from '../../limits.js';
+import { assertClientState, ENROLLED_STATES } from '../clients/clientStates.js';
 import { listDevices } from '../devices/devices.repository.js';
 import { lockAccount } from '../ledger/ledger.service.js';
 import {
@@ -32,7 +33,7 @@ function assertVinUnused(vehicles, vin) {
 
 export function addVehicle(database, clientId, vehicleInput) {
   return database.runTransaction(async (transaction) => {
-    await lockAccount(transaction, clientId);
+    assertClientState(await lockAccount(transaction, clientId), ENROLLED_STATES);
     const vehicles = await listVehicles(transaction, clientId);
     if (vehicles.length >= LIMITS.maxVehicles) {
       throw new ConflictError('VEHICLE_LIMIT_REACHED', `vehicleCount=${vehicles.length}`);
