@@ -76,6 +76,18 @@ it('cancels the upcoming appointment on closing', async () => {
   expect(await listRows('appointments')).toMatchObject([{ status: 'cancelled' }]);
 });
 
+it.each([
+  ['checked_in', '2027-01-11T15:30Z'],
+  ['booked', '2027-01-11T14:30Z'],
+])('keeps a %s visit that starts at %s on closing at 15:00', async (status, startsAt) => {
+  const client = await createClient();
+  await createAppointment(client, await createSlot({ startsAt }), { service: 'removal', status });
+
+  await putState(client, 'closed');
+
+  expect(await listRows('appointments')).toMatchObject([{ status }]);
+});
+
 it('refuses to close an account that has an active device', async () => {
   const client = await createClient();
   await createDevice(client);

@@ -1,7 +1,11 @@
 import { ConflictError, requireRecord } from '../../http/errors.js';
 import { enqueueJob } from '../../jobs/jobQueue.js';
 import { deleteClientAccountRecords } from '../accountRecords/accountRecords.repository.js';
-import { cancelUpcomingAppointment } from '../appointments/appointments.service.js';
+import { findUpcomingAppointment } from '../appointments/appointments.repository.js';
+import {
+  cancelAppointment,
+  cancelUpcomingAppointment,
+} from '../appointments/appointments.service.js';
 import { deleteClientSessions } from '../auth/sessions.repository.js';
 import { disableAutopay } from '../autopay/autopay.service.js';
 import { findClient, updateClientState } from '../clients/clients.repository.js';
@@ -30,7 +34,8 @@ export async function getAccountDeletion(database, clientId) {
 }
 
 async function deleteProspect(transaction, clientId) {
-  await cancelUpcomingAppointment(transaction, clientId);
+  const appointment = await findUpcomingAppointment(transaction, clientId);
+  if (appointment) await cancelAppointment(transaction, appointment);
   await deleteClient(transaction, clientId);
   await enqueueJob(transaction, 'delete_client_files', { clientId });
 }

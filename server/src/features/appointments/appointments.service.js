@@ -81,10 +81,15 @@ export function cancelBeforeDeadline(transaction, appointment) {
   return cancelAppointment(transaction, appointment);
 }
 
-/** For closing or deleting an account. The caller holds the account lock. */
+/**
+ * The caller holds the account lock. A visit that has started or is checked in is left for staff to
+ * record, because they can close an account during its removal visit.
+ */
 export async function cancelUpcomingAppointment(transaction, clientId) {
   const appointment = await findUpcomingAppointment(transaction, clientId);
-  if (appointment) await cancelAppointment(transaction, appointment);
+  if (appointment?.status === 'booked' && !hasPassed(appointment.startsAt)) {
+    await cancelAppointment(transaction, appointment);
+  }
 }
 
 export function saveReminderSettings(transaction, appointment, reminderSettings) {

@@ -84,7 +84,7 @@ export const clientsRoutes = [
     operationId: 'changeClientState',
     summary: 'Suspend, reinstate, close or reopen an account',
     description:
-      'The client is notified. Closing requires that no device is active, turns autopay off and cancels the upcoming appointment. Reopening returns to `enrolled_pending`.',
+      'The client is notified. Closing requires that no device is active, turns autopay off and cancels an appointment that has neither started nor been checked in. Reopening returns to `enrolled_pending`.',
     access: 'staff',
     params: idParamsSchema,
     body: stateChangeSchema,
