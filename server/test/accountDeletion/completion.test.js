@@ -10,6 +10,7 @@ import { createDocument } from '../factories/documents.js';
 import { createPaymentMethod } from '../factories/paymentMethods.js';
 import { createPayment } from '../factories/payments.js';
 import { createStaff } from '../factories/staff.js';
+import { postRefund } from '../payments/paymentRequests.js';
 import { requestAs } from '../support/api.js';
 import { dumpDatabase, listNotifications, listRows } from '../support/queries.js';
 import { paymentProcessor, runDueJobs, sentMessages } from '../support/testServer.js';
@@ -116,6 +117,29 @@ it('excludes the client from later news', async () => {
   await runDueJobs();
 
   expect(await listNotifications(client)).toEqual([]);
+});
+
+it('emails no receipt for a later refund', async () => {
+  const client = await createClient();
+  const payment = await createPayment(await createPaymentMethod(client));
+  await deleteAccount(client);
+
+  await postRefund(payment);
+  await runDueJobs();
+
+  expect(sentMessages).toMatchObject([{ subject: 'Your Pacewell account is deleted' }]);
+});
+
+it.each([
+  ['put', '/state', { state: 'enrolled_pending' }],
+  ['patch', '', { email: 'ana@example.org' }],
+])('refuses a later %s /staff/clients/:id%s with %j', async (method, suffix, body) => {
+  const client = await createClient();
+  await deleteAccount(client);
+
+  const request = requestAs(await createStaff())[method](`/staff/clients/${client.id}${suffix}`);
+
+  expect((await request.send(body)).body.code).toBe('CLIENT_ERASED');
 });
 
 it('refuses while a device is active', async () => {

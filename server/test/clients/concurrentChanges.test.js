@@ -1,6 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { deleteClient } from '../../src/features/accountDeletion/erasure.repository.js';
-import { updateClientState } from '../../src/features/clients/clients.repository.js';
+import { deleteClient, updateClientState } from '../../src/features/clients/clients.repository.js';
 import { postDocument } from '../documents/uploadSupport.js';
 import { createClient, PERSONAL_DETAILS } from '../factories/clients.js';
 import { VEHICLE_INPUT } from '../factories/devices.js';

@@ -1,6 +1,5 @@
 import { getClientKeyPrefix } from '../../gateways/fileStore.js';
-import { renderEmail } from '../emails/emails.layout.js';
-import { getProgramSettings } from '../programSettings/programSettings.service.js';
+import { sendEmail } from '../emails/emails.service.js';
 import { RETAINED_RECORDS_TEXT } from './accountDeletion.page.js';
 
 export const accountDeletionJobs = [
@@ -12,12 +11,11 @@ export const accountDeletionJobs = [
   {
     name: 'send_deletion_confirmation',
     // The payload holds `email` because the address is already erased from the client.
-    async handler({ email }, { database, mailer }) {
-      const content = renderEmail(await getProgramSettings(database), {
+    handler: ({ email }, dependencies) =>
+      sendEmail(dependencies, {
+        to: email,
         subject: 'Your Pacewell account is deleted',
         paragraphs: ['We have deleted your account, as you asked.', RETAINED_RECORDS_TEXT],
-      });
-      await mailer.sendMail({ to: email, ...content });
-    },
+      }),
   },
 ];

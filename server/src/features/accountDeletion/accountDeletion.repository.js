@@ -51,3 +51,15 @@ export async function deletePendingRequest(database, clientId) {
     [clientId],
   );
 }
+
+export function findOpenObligations(transaction, clientId) {
+  return transaction.queryRow(
+    `SELECT
+       EXISTS (SELECT FROM devices WHERE client_id = $1 AND status <> 'removed') AS has_device,
+       EXISTS (
+         SELECT FROM payments LEFT JOIN refunds ON refunds.payment_id = payments.id
+         WHERE payments.client_id = $1 AND 'pending' IN (payments.status, refunds.status)
+       ) AS has_pending_payment`,
+    [clientId],
+  );
+}

@@ -8,9 +8,17 @@ import {
 } from '../appointments/appointments.service.js';
 import { deleteClientSessions } from '../auth/sessions.repository.js';
 import { disableAutopay } from '../autopay/autopay.service.js';
-import { findClient, updateClientState } from '../clients/clients.repository.js';
+import {
+  deleteClient,
+  eraseContactDetails,
+  findClient,
+  updateClientState,
+} from '../clients/clients.repository.js';
+import { deleteClientDocuments } from '../documents/documents.repository.js';
 import { lockAccount } from '../ledger/ledger.service.js';
+import { deleteClientNotes } from '../notes/notes.repository.js';
 import { DEEP_LINKS } from '../notifications/deepLinks.js';
+import { deleteClientNotifications } from '../notifications/notifications.repository.js';
 import { createNotification } from '../notifications/notifications.service.js';
 import {
   listPaymentMethods,
@@ -22,10 +30,10 @@ import {
   deletePendingRequest,
   findDeletionRequest,
   findDeletionStatus,
+  findOpenObligations,
   insertDeletionRequest,
   markRequestCompleted,
 } from './accountDeletion.repository.js';
-import { deleteClient, erasePersonalData, findOpenObligations } from './erasure.repository.js';
 
 const NO_SUBSCRIPTIONS = { newsletters: false, promotions: false, updates: false };
 
@@ -103,9 +111,12 @@ async function eraseClient(transaction, clientId) {
   await savePreferences(transaction, clientId, NO_SUBSCRIPTIONS);
   await deleteClientAccountRecords(transaction, clientId);
   await deleteClientSessions(transaction, clientId);
+  await deleteClientDocuments(transaction, clientId);
+  await deleteClientNotes(transaction, clientId);
+  await eraseContactDetails(transaction, clientId);
   await updateClientState(transaction, clientId, 'closed');
   // This follows the calls above, so that it also erases the notifications that they create.
-  await erasePersonalData(transaction, clientId);
+  await deleteClientNotifications(transaction, clientId);
   await enqueueJob(transaction, 'delete_client_files', { clientId });
   await enqueueJob(transaction, 'send_deletion_confirmation', { email });
 }

@@ -6,3 +6,7 @@ export function formatFullName({ firstName, lastName }) {
 export function formatAddress({ addressLine, city, region, postalCode }) {
   return `${addressLine}, ${city}, ${region} ${postalCode}`;
 }
+
+export function formatGreeting({ firstName }) {
+  return firstName ? `Hello ${firstName},` : 'Hello,';
+}

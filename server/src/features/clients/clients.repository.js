@@ -1,3 +1,5 @@
+import { buildErasedEmail } from './erasedClients.js';
+
 export const CLIENT_COLUMNS = `id, auth_subject, state, email, first_name, last_name, dob, phone,
   address_line, city, region, postal_code, licence_number, created_at`;
 
@@ -56,4 +58,18 @@ export async function updateClientState(transaction, clientId, state) {
     clientId,
     state,
   ]);
+}
+
+/** Every table that can hold a prospect's rows cascades from `clients`. */
+export async function deleteClient(transaction, clientId) {
+  await transaction.executeStatement('DELETE FROM clients WHERE id = $1', [clientId]);
+}
+
+export async function eraseContactDetails(transaction, clientId) {
+  await transaction.executeStatement(
+    `UPDATE clients
+     SET email = $2, phone = NULL, address_line = NULL, city = NULL, region = NULL, postal_code = NULL
+     WHERE id = $1`,
+    [clientId, buildErasedEmail(clientId)],
+  );
 }

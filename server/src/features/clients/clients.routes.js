@@ -89,7 +89,7 @@ export const clientsRoutes = [
     params: idParamsSchema,
     body: stateChangeSchema,
     response: clientDetailsSchema,
-    errors: { 409: ['STATE_TRANSITION_NOT_ALLOWED', 'DEVICE_STILL_ACTIVE'] },
+    errors: { 409: ['STATE_TRANSITION_NOT_ALLOWED', 'DEVICE_STILL_ACTIVE', 'CLIENT_ERASED'] },
     handler: ({ params, body }, { database }) =>
       database.runTransaction(async (transaction) => {
         await changeClientState(transaction, params.id, body);

@@ -6,6 +6,8 @@ import { lockAccount } from '../ledger/ledger.service.js';
 import { DEEP_LINKS } from '../notifications/deepLinks.js';
 import { createNotification } from '../notifications/notifications.service.js';
 import { updateClientState } from './clients.repository.js';
+import { getClient } from './clients.service.js';
+import { assertNotErased } from './erasedClients.js';
 
 // Only enrolment or an import moves a prospect, and only an installation follows enrolled_pending.
 const STAFF_TRANSITIONS = {
@@ -58,6 +60,7 @@ export async function changeClientState(transaction, clientId, { state, reason }
     );
   }
 
+  assertNotErased(await getClient(transaction, clientId));
   if (state === 'closed') await prepareToClose(transaction, clientId);
   await updateClientState(transaction, clientId, state);
   const { title, message } = STATE_NOTICES[state];

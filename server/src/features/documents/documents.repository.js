@@ -80,3 +80,7 @@ export function updateDocumentReview(transaction, documentId, { status, rejectRe
     [documentId, status, rejectReason, new Date()],
   );
 }
+
+export async function deleteClientDocuments(transaction, clientId) {
+  await transaction.executeStatement('DELETE FROM documents WHERE client_id = $1', [clientId]);
+}

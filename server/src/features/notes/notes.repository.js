@@ -51,3 +51,7 @@ export function updateNoteBody(transaction, noteId, body) {
 export async function deleteNote(transaction, noteId) {
   await transaction.executeStatement('DELETE FROM notes WHERE id = $1', [noteId]);
 }
+
+export async function deleteClientNotes(transaction, clientId) {
+  await transaction.executeStatement('DELETE FROM notes WHERE client_id = $1', [clientId]);
+}

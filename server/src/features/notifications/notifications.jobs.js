@@ -1,6 +1,6 @@
-import { renderEmail } from '../emails/emails.layout.js';
+import { formatGreeting } from '../clients/clientFormatting.js';
+import { sendEmail } from '../emails/emails.service.js';
 import { buildUnsubscribeUrl } from '../preferences/unsubscribeTokens.js';
-import { getProgramSettings } from '../programSettings/programSettings.service.js';
 import { findDeliverableNotification } from './notifications.repository.js';
 
 function buildEmailFooter({ clientId, category }, config) {
@@ -14,17 +14,17 @@ function buildEmailFooter({ clientId, category }, config) {
 export const notificationsJobs = [
   {
     name: 'send_notification_email',
-    async handler({ notificationId }, { config, database, mailer }) {
+    async handler({ notificationId }, dependencies) {
+      const { config, database } = dependencies;
       const notification = await findDeliverableNotification(database, notificationId);
       if (!notification) return;
 
-      const { title, body, email, firstName } = notification;
-      const content = renderEmail(await getProgramSettings(database), {
-        subject: title,
-        paragraphs: [firstName ? `Hello ${firstName},` : 'Hello,', body],
+      await sendEmail(dependencies, {
+        to: notification.email,
+        subject: notification.title,
+        paragraphs: [formatGreeting(notification), notification.body],
         ...buildEmailFooter(notification, config),
       });
-      await mailer.sendMail({ to: email, ...content });
     },
   },
 ];

@@ -71,3 +71,7 @@ export async function markAllNotificationsRead(database, clientId) {
     [clientId, new Date()],
   );
 }
+
+export async function deleteClientNotifications(transaction, clientId) {
+  await transaction.executeStatement('DELETE FROM notifications WHERE client_id = $1', [clientId]);
+}

@@ -5,6 +5,7 @@ import { sendOneTimeCode, verifyOneTimeCode } from '../auth/oneTimeCodes.service
 import { deleteClientSessions } from '../auth/sessions.repository.js';
 import { updateClientDetails } from '../clients/clients.repository.js';
 import { getClient } from '../clients/clients.service.js';
+import { assertNotErased } from '../clients/erasedClients.js';
 import { mergeDraft } from '../enrolment/enrolment.repository.js';
 import { lockAccount } from '../ledger/ledger.service.js';
 import { DEEP_LINKS } from '../notifications/deepLinks.js';
@@ -72,6 +73,7 @@ export async function completeEmailChange(dependencies, client, { email, code })
 export function correctClientDetails(database, clientId, { email, ...details }) {
   return database.runTransaction(async (transaction) => {
     const account = await lockAccount(transaction, clientId);
+    assertNotErased(await getClient(transaction, clientId));
     if (email) await replaceEmail(transaction, clientId, { email });
     await createNotification(transaction, {
       clientId,

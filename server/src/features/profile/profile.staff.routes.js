@@ -19,7 +19,7 @@ export const profileStaffRoutes = [
     params: idParamsSchema,
     body: correctionSchema,
     response: clientSchema,
-    errors: { 409: ['EMAIL_IN_USE'] },
+    errors: { 409: ['EMAIL_IN_USE', 'CLIENT_ERASED'] },
     handler: ({ params, body }, { database }) => correctClientDetails(database, params.id, body),
   },
 ];

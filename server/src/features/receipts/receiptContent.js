@@ -1,7 +1,7 @@
 import { formatTimestamp } from '../../pdf/pdfDates.js';
 import { createDetailSection } from '../../pdf/pdfSection.js';
 import { formatCents } from '../../utils/money.js';
-import { formatAddress, formatFullName } from '../clients/clientFormatting.js';
+import { formatAddress, formatFullName, formatGreeting } from '../clients/clientFormatting.js';
 import { formatCardLabel } from '../paymentMethods/cards.js';
 
 export const PURPOSE_LABELS = {
@@ -90,7 +90,7 @@ export function buildReceiptEmail({ settings, client, payment }) {
   const { title, message } = STATUS_WORDING[payment.status];
   return {
     subject: `Your ${title.toLowerCase()}`,
-    paragraphs: [`Hello ${client.firstName},`, message],
+    paragraphs: [formatGreeting(client), message],
     details: [
       { label: 'Receipt no.', value: payment.receiptNo },
       ...listPaymentDetails(payment, settings),

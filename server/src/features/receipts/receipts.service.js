@@ -1,7 +1,7 @@
 import { requireRecord } from '../../http/errors.js';
 import { PDF_CONTENT_TYPE, renderPdf } from '../../pdf/renderPdf.js';
 import { findClient } from '../clients/clients.repository.js';
-import { renderEmail } from '../emails/emails.layout.js';
+import { sendEmail } from '../emails/emails.service.js';
 import { findPayment, findPaymentDetails } from '../payments/payments.repository.js';
 import { getProgramSettings } from '../programSettings/programSettings.service.js';
 import { buildReceiptContent, buildReceiptEmail } from './receiptContent.js';
@@ -26,16 +26,17 @@ export async function renderReceiptFile(receipt) {
   };
 }
 
-export async function sendReceiptEmail({ database, mailer }, paymentId) {
+export async function sendReceiptEmail(dependencies, paymentId) {
+  const { database } = dependencies;
   const { clientId } = await findPayment(database, paymentId);
   const receipt = await getReceipt(database, clientId, paymentId);
   // Staff can refund a payment after account deletion, which leaves a placeholder address.
   if (receipt.client.email.endsWith('.invalid')) return;
 
   const { fileName, bytes } = await renderReceiptFile(receipt);
-  await mailer.sendMail({
+  await sendEmail(dependencies, {
     to: receipt.client.email,
-    ...renderEmail(receipt.settings, buildReceiptEmail(receipt)),
+    ...buildReceiptEmail(receipt),
     attachments: [{ filename: fileName, content: bytes, contentType: PDF_CONTENT_TYPE }],
   });
 }

@@ -1,13 +1,13 @@
 import { DateTime } from 'luxon';
 import { formatDateTime } from '../../utils/dates.js';
 import { formatPhoneNumber } from '../../utils/phoneNumbers.js';
-import { renderEmail } from '../emails/emails.layout.js';
+import { formatGreeting } from '../clients/clientFormatting.js';
 
-export function renderReminderEmail(settings, { service, startsAt, timeZone, centre, client }) {
-  return renderEmail(settings, {
+export function buildReminderEmail({ service, startsAt, timeZone, centre, client }) {
+  return {
     subject: 'Your appointment is coming up',
     paragraphs: [
-      client.firstName ? `Hello ${client.firstName},` : 'Hello,',
+      formatGreeting(client),
       `This is a reminder of your ${service}. Please bring your licence and your vehicle keys.`,
     ],
     details: [
@@ -17,7 +17,7 @@ export function renderReminderEmail(settings, { service, startsAt, timeZone, cen
     ],
     footnote:
       "Check-in opens in the Pacewell app an hour before. If you can't make it, call the centre.",
-  });
+  };
 }
 
 /** Kannel truncates a long text silently, so this one is short and gives the time first. */

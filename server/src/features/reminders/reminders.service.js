@@ -3,15 +3,12 @@ import { enqueueJob, removeJob } from '../../jobs/jobQueue.js';
 import { addDuration } from '../../utils/dates.js';
 import { findAppointment } from '../appointments/appointments.repository.js';
 import { hasPassed } from '../appointments/appointmentTimes.js';
+import { sendEmail } from '../emails/emails.service.js';
 import {
   getProgramSettings,
   listReminderChannels,
 } from '../programSettings/programSettings.service.js';
-import {
-  renderReminderEmail,
-  renderReminderSms,
-  renderReminderSpeech,
-} from './reminderMessages.js';
+import { buildReminderEmail, renderReminderSms, renderReminderSpeech } from './reminderMessages.js';
 import { REMINDER_CHANNELS, REMINDER_LEAD_MINUTES } from './reminders.schemas.js';
 
 const ALL_REMINDERS = REMINDER_CHANNELS.flatMap((channel) =>
@@ -62,7 +59,7 @@ function isReminderCurrent(appointment, reminder) {
 }
 
 export async function sendReminder(dependencies, reminder) {
-  const { database, mailer, smsSender, voiceSender } = dependencies;
+  const { database, smsSender, voiceSender } = dependencies;
   const { appointmentId, channel } = reminder;
   if (!listReminderChannels(dependencies).includes(channel)) return;
   const appointment = await findAppointment(database, appointmentId);
@@ -71,7 +68,7 @@ export async function sendReminder(dependencies, reminder) {
   const { client, reminderPhone, isSmsStopped } = appointment;
   const settings = await getProgramSettings(database);
   if (channel === 'email') {
-    await mailer.sendMail({ to: client.email, ...renderReminderEmail(settings, appointment) });
+    await sendEmail(dependencies, { to: client.email, ...buildReminderEmail(appointment) });
   } else if (channel === 'sms' && reminderPhone && !isSmsStopped) {
     await smsSender.sendSms({ to: reminderPhone, text: renderReminderSms(settings, appointment) });
   } else if (channel === 'voice' && reminderPhone) {
