@@ -1,5 +1,6 @@
 import { parseCronItems, run } from 'graphile-worker';
 import { jobs } from '../features/jobs.js';
+import { PermanentDeliveryError } from '../gateways/deliveryErrors.js';
 import { createJobLogger } from './jobLogger.js';
 
 /**
@@ -7,8 +8,17 @@ import { createJobLogger } from './jobLogger.js';
  * @property {string} name
  * @property {string} [schedule] A cron expression in UTC, for a recurring job.
  * @property {(payload: object, dependencies: object) => Promise<void>} handler A rejection
- *   schedules a retry.
+ *   schedules a retry, unless it is a PermanentDeliveryError.
  */
+
+async function runJobHandler(job, payload, dependencies) {
+  try {
+    await job.handler(payload, dependencies);
+  } catch (error) {
+    if (!(error instanceof PermanentDeliveryError)) throw error;
+    dependencies.logger.error({ err: error, jobName: job.name }, 'gateway rejected the message');
+  }
+}
 
 export function createRunnerOptions(dependencies) {
   return {
@@ -17,7 +27,7 @@ export function createRunnerOptions(dependencies) {
     noHandleSignals: true,
     useNodeTime: true,
     taskList: Object.fromEntries(
-      jobs.map((job) => [job.name, (payload) => job.handler(payload, dependencies)]),
+      jobs.map((job) => [job.name, (payload) => runJobHandler(job, payload, dependencies)]),
     ),
   };
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it, vi } from 'vitest';
+import { PermanentDeliveryError } from '../../src/gateways/deliveryErrors.js';
 import { countStoredFiles } from '../documents/uploadSupport.js';
 import { createAppointment } from '../factories/appointments.js';
 import { createAutopay } from '../factories/autopay.js';
@@ -13,7 +14,7 @@ import { createStaff } from '../factories/staff.js';
 import { postRefund } from '../payments/paymentRequests.js';
 import { requestAs } from '../support/api.js';
 import { dumpDatabase, listNotifications, listRows } from '../support/queries.js';
-import { paymentProcessor, runDueJobs, sentMessages } from '../support/testServer.js';
+import { dependencies, paymentProcessor, runDueJobs, sentMessages } from '../support/testServer.js';
 
 async function createDeletionRequest(client) {
   await requestAs(client).post('/me/deletion-request').expect(201);
@@ -40,6 +41,15 @@ it('erases contact details, notes and document records', async () => {
   const dump = await dumpDatabase();
   const values = [client.email, client.phone, client.addressLine, 'Call after five', storageKey];
   expect(values.filter((value) => dump.includes(value))).toEqual([]);
+});
+
+it('keeps the address in no job when the mail server rejects the confirmation', async () => {
+  const client = await createClient();
+  vi.spyOn(dependencies.mailer, 'sendMail').mockRejectedValue(new PermanentDeliveryError('550'));
+
+  await deleteAccount(client);
+
+  expect(await dumpDatabase()).not.toContain(client.email);
 });
 
 it('deletes the files', async () => {
