@@ -3,18 +3,12 @@ import { describe, expect, it } from 'vitest';
 import { createClient } from '../factories/clients.js';
 import { createDocument } from '../factories/documents.js';
 import { createStaff } from '../factories/staff.js';
-import { requestAs } from '../support/api.js';
+import { getAsStaff, requestAs } from '../support/api.js';
 import { listNotifications } from '../support/queries.js';
 import { listSentMessages, runDueJobs, START_TIME } from '../support/testServer.js';
 import { JPEG_BYTES, postDocument } from './uploadSupport.js';
 
 const REASON = 'Page 2 is missing.';
-
-async function getAsStaff(url, query = {}) {
-  return requestAs(await createStaff())
-    .get(url)
-    .query(query);
-}
 
 async function approveDocument({ id }) {
   return requestAs(await createStaff()).post(`/staff/documents/${id}/approve`);

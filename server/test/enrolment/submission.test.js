@@ -3,9 +3,15 @@ import { createClient, PERSONAL_DETAILS } from '../factories/clients.js';
 import { createDocument } from '../factories/documents.js';
 import { createProspectReadyToSubmit } from '../factories/enrolment.js';
 import { setProgramSettings } from '../factories/programSettings.js';
-import { requestAs } from '../support/api.js';
+import { getAsStaff, requestAs } from '../support/api.js';
 import { getAccount, getBalanceCents, listRows } from '../support/queries.js';
-import { advanceTime, listSentMessages, runDueJobs, setTime } from '../support/testServer.js';
+import {
+  advanceTime,
+  listSentMessages,
+  runDueJobs,
+  setTime,
+  START_TIME,
+} from '../support/testServer.js';
 
 function postSubmit(client) {
   return requestAs(client).post('/enrolment/submit');
@@ -51,6 +57,20 @@ describe('a complete enrolment', () => {
     expect(listSentMessages('email')).toMatchObject([
       { text: expect.stringContaining('$75.00 is due by Feb 15, 2027') },
     ]);
+  });
+
+  it('records the accepted terms and fees, which a change of settings leaves unchanged', async () => {
+    await setProgramSettings({ termsUrl: 'https://example.org/terms-1', monthlyFeeCents: 8000 });
+    const client = await createProspectReadyToSubmit();
+
+    await postSubmit(client);
+    await setProgramSettings({ termsUrl: 'https://example.org/terms-2', monthlyFeeCents: 9000 });
+
+    expect((await getAsStaff(`/staff/clients/${client.id}`)).body.termsAcceptance).toMatchObject({
+      termsUrl: 'https://example.org/terms-1',
+      monthlyFeeCents: 8000,
+      acceptedAt: START_TIME,
+    });
   });
 
   it('deletes the draft', async () => {

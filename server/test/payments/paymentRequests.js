@@ -46,8 +46,3 @@ export async function postRefund(payment) {
 export async function postFailure(payment) {
   return requestAs(await createStaff()).post(`/staff/payments/${payment.id}/fail`);
 }
-
-export async function getAsStaff(path, query = {}) {
-  const staff = await createStaff();
-  return (await requestAs(staff).get(path).query(query)).body;
-}

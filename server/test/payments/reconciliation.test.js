@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it, vi } from 'vitest';
 import { TEST_CARDS } from '../../dev/gateways/testCards.js';
 import { createPayer } from '../factories/payments.js';
+import { getAsStaff } from '../support/api.js';
 import { getBalanceCents, listNotifications, listRows } from '../support/queries.js';
 import { advanceTime, paymentProcessor, runDueJobs, runJob } from '../support/testServer.js';
 import {
-  getAsStaff,
   getPayment,
   postFailure,
   postPayment,
@@ -198,7 +198,7 @@ describe('the cron job', () => {
 
     await reconcileAfter({ minutes: 1 });
 
-    expect((await getAsStaff('/staff/payments/unresolved')).items).toHaveLength(1);
+    expect((await getAsStaff('/staff/payments/unresolved')).body.items).toHaveLength(1);
   });
 });
 
@@ -242,7 +242,7 @@ describe('staff', () => {
     const { payment } = await startPayment(TEST_CARDS.delayed);
     await postPayment(await createPayer());
 
-    const page = await getAsStaff('/staff/payments/unresolved');
+    const { body: page } = await getAsStaff('/staff/payments/unresolved');
 
     expect(page.items).toMatchObject([{ id: payment.id }]);
   });

@@ -1,15 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it, vi } from 'vitest';
 import { TEST_CARDS } from '../../dev/gateways/testCards.js';
+import { getAsStaff } from '../support/api.js';
 import { getAccount, getBalanceCents, listNotifications } from '../support/queries.js';
 import { paymentProcessor, runJob } from '../support/testServer.js';
-import {
-  getAsStaff,
-  getPayment,
-  postRefund,
-  postWebhook,
-  startPayment,
-} from './paymentRequests.js';
+import { getPayment, postRefund, postWebhook, startPayment } from './paymentRequests.js';
 
 it('marks the payment refunded', async () => {
   const { payer, payment } = await startPayment(TEST_CARDS.success);
@@ -110,7 +105,7 @@ describe('a refund that the processor refuses', () => {
   it('is listed as unresolved', async () => {
     const { payment } = await startRefusedRefund();
 
-    const page = await getAsStaff('/staff/refunds/unresolved');
+    const { body: page } = await getAsStaff('/staff/refunds/unresolved');
 
     expect(page.items).toMatchObject([{ paymentId: payment.id, status: 'failed' }]);
   });

@@ -5,7 +5,7 @@ import { issueUnlockCode } from '../../src/features/unlockCodes/unlockCodes.serv
 import { createDevice } from '../factories/devices.js';
 import { createPayer, createPayment, createUnlockCode } from '../factories/payments.js';
 import { setProgramSettings } from '../factories/programSettings.js';
-import { requestAs } from '../support/api.js';
+import { getAsStaff, requestAs } from '../support/api.js';
 import {
   getBalanceCents,
   listNotifications,
@@ -23,13 +23,7 @@ import {
   START_TIME,
   paymentProcessor,
 } from '../support/testServer.js';
-import {
-  getAsStaff,
-  getPayment,
-  postRefund,
-  postUnlockPurchase,
-  postWebhook,
-} from './paymentRequests.js';
+import { getPayment, postRefund, postUnlockPurchase, postWebhook } from './paymentRequests.js';
 
 async function startPurchase(card) {
   const payer = await createPayer({ card });
@@ -226,7 +220,7 @@ describe('a refund', () => {
 });
 
 describe('the staff feed', () => {
-  const readFeed = (cursor) => getAsStaff('/staff/unlock-codes', { cursor });
+  const readFeed = async (cursor) => (await getAsStaff('/staff/unlock-codes', { cursor })).body;
 
   it('lists a code with its device serial', async () => {
     const { payer, unlockCode } = await startPurchase(TEST_CARDS.success);

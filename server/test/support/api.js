@@ -2,6 +2,7 @@ import supertest from 'supertest';
 import { expect } from 'vitest';
 import { routes } from '../../src/features/routes.js';
 import { problemSchema } from '../../src/http/schemas.js';
+import { createStaff } from '../factories/staff.js';
 import { logLines, server } from './testServer.js';
 
 const COMMON_ERROR_CODES = [
@@ -54,4 +55,10 @@ export function requestAs(caller) {
 
 export function requestAnonymously() {
   return requestAs(null);
+}
+
+export async function getAsStaff(url, query = {}) {
+  return requestAs(await createStaff())
+    .get(url)
+    .query(query);
 }

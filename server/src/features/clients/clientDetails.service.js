@@ -1,5 +1,6 @@
 import { getAutopay } from '../autopay/autopay.service.js';
 import { listDevices } from '../devices/devices.repository.js';
+import { findTermsAcceptance } from '../enrolment/termsAcceptances.repository.js';
 import { findAccount } from '../ledger/accounts.repository.js';
 import { listSavedCards } from '../paymentMethods/paymentMethods.service.js';
 import { getProgramTerm } from '../programTerms/programTerms.service.js';
@@ -16,5 +17,6 @@ export async function getClientDetails(database, clientId) {
     vehicles: await listVehicles(database, clientId),
     devices: await listDevices(database, clientId),
     programTerm: await getProgramTerm(database, clientId),
+    termsAcceptance: await findTermsAcceptance(database, clientId),
   };
 }

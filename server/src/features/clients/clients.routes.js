@@ -3,6 +3,7 @@ import { createPageSchema, newestFirstQuerySchema } from '../../db/pagination.js
 import { createTextSchema, idParamsSchema } from '../../http/schemas.js';
 import { autopaySchema } from '../autopay/autopay.schemas.js';
 import { deviceSchema } from '../devices/devices.schemas.js';
+import { termsAcceptanceSchema } from '../enrolment/enrolment.schemas.js';
 import { accountSchema } from '../ledger/ledger.schemas.js';
 import { paymentMethodSchema } from '../paymentMethods/paymentMethods.schemas.js';
 import { programTermSchema } from '../programTerms/programTerms.schemas.js';
@@ -23,6 +24,9 @@ const clientDetailsSchema = z
     vehicles: z.array(vehicleSchema),
     devices: z.array(deviceSchema),
     programTerm: programTermSchema,
+    termsAcceptance: termsAcceptanceSchema
+      .nullable()
+      .meta({ description: 'The terms and fees at submission. Null for a prospect or an import.' }),
   })
   .meta({ id: 'ClientDetails' });
 

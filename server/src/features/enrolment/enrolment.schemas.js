@@ -26,3 +26,11 @@ export const draftSchema = z
     updatedAt: instantSchema.nullable().meta({ description: 'Null until the first change.' }),
   })
   .meta({ id: 'EnrolmentDraft' });
+
+export const termsAcceptanceSchema = z.object({
+  termsUrl: z.string(),
+  enrolmentFeeCents: z.int(),
+  monthlyFeeCents: z.int(),
+  unlockFeeCents: z.int().nullable(),
+  acceptedAt: instantSchema,
+});

@@ -15,6 +15,7 @@ import { insertVehicle } from '../vehicles/vehicles.repository.js';
 import { deleteDraft, findDraft, mergeDraft } from './enrolment.repository.js';
 import { parsePersonalAnswers } from './enrolmentAnswers.js';
 import { evaluateEnrolment } from './enrolmentProgress.service.js';
+import { insertTermsAcceptance } from './termsAcceptances.repository.js';
 
 const CONFIRMATION_TEXT =
   'We have your enrolment and will review your documents. Bring your vehicle and your ID to your installation.';
@@ -37,8 +38,7 @@ export function updateDraft(database, clientId, changes) {
 }
 
 /** Resolves to the sentence that tells the client about the fee. */
-async function postEnrolmentFee(transaction, clientId) {
-  const { enrolmentFeeCents, currency } = await getProgramSettings(transaction);
+async function postEnrolmentFee(transaction, clientId, { enrolmentFeeCents, currency }) {
   if (enrolmentFeeCents === 0) return 'There is no enrolment fee.';
 
   const { dueDate } = await postLedgerEntry(transaction, {
@@ -69,7 +69,9 @@ export function submitEnrolment(database, clientId) {
     await updateClientState(transaction, clientId, 'enrolled_pending');
     await insertVehicle(transaction, clientId, vehicle);
     await deleteDraft(transaction, clientId);
-    const feeText = await postEnrolmentFee(transaction, clientId);
+    const settings = await getProgramSettings(transaction);
+    await insertTermsAcceptance(transaction, clientId, settings);
+    const feeText = await postEnrolmentFee(transaction, clientId, settings);
     await createNotification(transaction, {
       clientId,
       kind: 'account',
