@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { createPayer, createPayment } from '../factories/payments.js';
-import { requestAs } from '../support/api.js';
-import { getPayment } from './paymentRequests.js';
+import { getAsStaff, requestAs } from '../support/api.js';
+import { getPayment, postUnlockPurchase } from './paymentRequests.js';
 
 async function getHistoryPage(payer, query = {}) {
   return (await requestAs(payer).get('/payments').query(query)).body;
@@ -70,4 +70,14 @@ it("keeps a payment's card details after the card is removed", async () => {
   await requestAs(payer).delete(`/payment-methods/${payer.method.id}`).expect(204);
 
   expect((await getPayment(payer, payment)).card).toEqual({ brand: 'visa', last4: '4242' });
+});
+
+it("shows staff one client's unlock payments, which have no ledger entry", async () => {
+  await postUnlockPurchase(await createPayer());
+  const payer = await createPayerWithHistory();
+  const { payment } = (await postUnlockPurchase(payer)).body;
+
+  const response = await getAsStaff(`/staff/clients/${payer.id}/payments`, { purpose: 'unlock' });
+
+  expect(response.body.items).toMatchObject([{ id: payment.id }]);
 });

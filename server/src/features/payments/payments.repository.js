@@ -1,3 +1,5 @@
+import { createPage } from '../../db/pagination.js';
+
 const PAYMENT_COLUMNS = `payments.id, payments.client_id, payments.amount_cents, purpose, method_id,
   json_build_object('brand', brand, 'last4', last4) AS card, is_autopay, payments.status,
   failure_code, payments.processor_ref, receipt_no, payments.created_at`;
@@ -62,31 +64,34 @@ export function findPendingPayment(database, clientId, purpose) {
   );
 }
 
-/** Newest first, for `createPage`. */
-export function listPayments(database, clientId, { purpose, cursor, limit }) {
-  return database.queryRows(
+/** Newest first. */
+export async function listPayments(database, clientId, { purpose, cursor, limit }) {
+  const rows = await database.queryRows(
     `SELECT ${PAYMENT_COLUMNS}, sequence_number FROM ${PAYMENT_TABLES}
      WHERE payments.client_id = $1 AND sequence_number < $2 AND purpose = coalesce($3, purpose)
      ORDER BY sequence_number DESC LIMIT $4`,
     [clientId, cursor, purpose, limit + 1],
   );
+  return createPage(rows, limit);
 }
 
-/** Oldest first, for `createPage`. */
-export function listPendingPayments(database, { cursor, limit }) {
-  return database.queryRows(
+/** Oldest first. */
+export async function listPendingPayments(database, { cursor, limit }) {
+  const rows = await database.queryRows(
     `SELECT ${PAYMENT_COLUMNS}, sequence_number FROM ${PAYMENT_TABLES}
      WHERE status = 'pending' AND sequence_number > $1 ORDER BY sequence_number LIMIT $2`,
     [cursor, limit + 1],
   );
+  return createPage(rows, limit);
 }
 
-export function listPaymentsToRecheck(database, { cursor, limit }) {
-  return database.queryRows(
+export async function listPaymentsToRecheck(database, { cursor, limit }) {
+  const rows = await database.queryRows(
     `SELECT id, sequence_number FROM payments
      WHERE recheck_until IS NOT NULL AND sequence_number > $1 ORDER BY sequence_number LIMIT $2`,
-    [cursor, limit],
+    [cursor, limit + 1],
   );
+  return createPage(rows, limit);
 }
 
 export async function clearExpiredRechecks(database) {

@@ -1,12 +1,12 @@
 import { z } from 'zod';
-import { createPage, createPageSchema, newestFirstQuerySchema } from '../../db/pagination.js';
+import { createPageSchema } from '../../db/pagination.js';
 import { idempotencyHeadersSchema, idParamsSchema } from '../../http/schemas.js';
 import { PAYMENT_STATES } from '../clients/clientStates.js';
 import { listPayments } from './payments.repository.js';
 import {
   paymentDetailsSchema,
   paymentInputSchema,
-  paymentPurposeSchema,
+  paymentQuerySchema,
   paymentSchema,
 } from './payments.schemas.js';
 import { findAttemptedPayment, getPaymentDetails, payBalance } from './payments.service.js';
@@ -41,10 +41,9 @@ export const paymentsRoutes = [
     operationId: 'listPayments',
     summary: 'List payments, newest first',
     access: 'client',
-    query: newestFirstQuerySchema.extend({ purpose: paymentPurposeSchema.optional() }),
+    query: paymentQuerySchema,
     response: createPageSchema(paymentSchema),
-    handler: async ({ client, query }, { database }) =>
-      createPage(await listPayments(database, client.id, query), query.limit),
+    handler: ({ client, query }, { database }) => listPayments(database, client.id, query),
   },
   {
     method: 'get',

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { newestFirstQuerySchema } from '../../db/pagination.js';
 import { PROCESSOR_FAILURE_CODES } from '../../gateways/paymentProcessor.js';
 import { amountCentsSchema, idSchema, instantSchema } from '../../http/schemas.js';
 import { refundSchema } from '../refunds/refunds.schemas.js';
@@ -9,6 +10,10 @@ export const paymentPurposeSchema = z
   .meta({ id: 'PaymentPurpose' });
 
 export const paymentInputSchema = z.object({ amountCents: amountCentsSchema, methodId: idSchema });
+
+export const paymentQuerySchema = newestFirstQuerySchema.extend({
+  purpose: paymentPurposeSchema.optional(),
+});
 
 export const paymentSchema = z
   .object({

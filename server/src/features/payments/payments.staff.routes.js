@@ -1,11 +1,26 @@
-import { createPage, createPageSchema, oldestFirstQuerySchema } from '../../db/pagination.js';
+import { createPageSchema, oldestFirstQuerySchema } from '../../db/pagination.js';
 import { idParamsSchema } from '../../http/schemas.js';
+import { getClient } from '../clients/clients.service.js';
 import { failUnresolvedPayment } from './paymentReconciliation.service.js';
-import { listPendingPayments } from './payments.repository.js';
-import { paymentDetailsSchema, paymentSchema } from './payments.schemas.js';
+import { listPayments, listPendingPayments } from './payments.repository.js';
+import { paymentDetailsSchema, paymentQuerySchema, paymentSchema } from './payments.schemas.js';
 import { getPaymentDetails } from './payments.service.js';
 
 export const paymentsStaffRoutes = [
+  {
+    method: 'get',
+    path: '/staff/clients/:id/payments',
+    operationId: 'listClientPayments',
+    summary: "List a client's payments, newest first",
+    access: 'staff',
+    params: idParamsSchema,
+    query: paymentQuerySchema,
+    response: createPageSchema(paymentSchema),
+    async handler({ params, query }, { database }) {
+      const client = await getClient(database, params.id);
+      return listPayments(database, client.id, query);
+    },
+  },
   {
     method: 'get',
     path: '/staff/payments/unresolved',
@@ -14,8 +29,7 @@ export const paymentsStaffRoutes = [
     access: 'staff',
     query: oldestFirstQuerySchema,
     response: createPageSchema(paymentSchema),
-    handler: async ({ query }, { database }) =>
-      createPage(await listPendingPayments(database, query), query.limit),
+    handler: ({ query }, { database }) => listPendingPayments(database, query),
   },
   {
     method: 'post',

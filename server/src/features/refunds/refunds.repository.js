@@ -1,3 +1,5 @@
+import { createPage } from '../../db/pagination.js';
+
 const REFUND_COLUMNS = `refunds.id, payment_id, client_id, amount_cents, reason, refunds.status,
   refunds.created_at, refunds.settled_at`;
 const REFUND_TABLES = 'refunds JOIN payments ON payments.id = refunds.payment_id';
@@ -26,14 +28,15 @@ export function findRefundByPayment(database, paymentId) {
   ]);
 }
 
-/** Pending and failed refunds, oldest first, for `createPage`. */
-export function listUnresolvedRefunds(database, { cursor, limit }) {
-  return database.queryRows(
+/** Pending and failed refunds, oldest first. */
+export async function listUnresolvedRefunds(database, { cursor, limit }) {
+  const rows = await database.queryRows(
     `SELECT ${REFUND_COLUMNS}, refunds.sequence_number FROM ${REFUND_TABLES}
      WHERE refunds.status <> 'succeeded' AND refunds.sequence_number > $1
      ORDER BY refunds.sequence_number LIMIT $2`,
     [cursor, limit + 1],
   );
+  return createPage(rows, limit);
 }
 
 /** Resolves to false if the refund is no longer pending. */

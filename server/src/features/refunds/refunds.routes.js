@@ -1,4 +1,4 @@
-import { createPage, createPageSchema, oldestFirstQuerySchema } from '../../db/pagination.js';
+import { createPageSchema, oldestFirstQuerySchema } from '../../db/pagination.js';
 import { idParamsSchema } from '../../http/schemas.js';
 import { listUnresolvedRefunds } from './refunds.repository.js';
 import { refundSchema } from './refunds.schemas.js';
@@ -27,7 +27,6 @@ export const refundsRoutes = [
     access: 'staff',
     query: oldestFirstQuerySchema,
     response: createPageSchema(refundSchema),
-    handler: async ({ query }, { database }) =>
-      createPage(await listUnresolvedRefunds(database, query), query.limit),
+    handler: ({ query }, { database }) => listUnresolvedRefunds(database, query),
   },
 ];

@@ -1,3 +1,5 @@
+import { createPage } from '../../db/pagination.js';
+
 const FEED_COLUMNS =
   'unlock_codes.id, unlock_codes.device_id, serial AS device_serial, code, issued_at, expires_at';
 const FEED_TABLES = 'unlock_codes JOIN devices ON devices.id = unlock_codes.device_id';
@@ -44,14 +46,15 @@ export function findUnlockCodeByPayment(database, paymentId) {
   );
 }
 
-/** Newest first, for `createPage`. */
-export function listUnlockCodes(database, clientId, { cursor, limit }) {
-  return database.queryRows(
+/** Newest first. */
+export async function listUnlockCodes(database, clientId, { cursor, limit }) {
+  const rows = await database.queryRows(
     `SELECT ${UNLOCK_CODE_COLUMNS}, unlock_codes.sequence_number FROM ${UNLOCK_CODE_TABLES}
      WHERE unlock_codes.client_id = $1 AND unlock_codes.sequence_number < $2
      ORDER BY unlock_codes.sequence_number DESC LIMIT $3`,
     [clientId, cursor, limit + 1],
   );
+  return createPage(rows, limit);
 }
 
 export function listFeedEntries(database, { cursor, limit }) {

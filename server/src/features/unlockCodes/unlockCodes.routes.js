@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createPage, createPageSchema, newestFirstQuerySchema } from '../../db/pagination.js';
+import { createPageSchema, newestFirstQuerySchema } from '../../db/pagination.js';
 import { idempotencyHeadersSchema } from '../../http/schemas.js';
 import { paymentDetailsSchema } from '../payments/payments.schemas.js';
 import { listUnlockCodes } from './unlockCodes.repository.js';
@@ -48,8 +48,7 @@ export const unlockCodesRoutes = [
     access: 'client',
     query: newestFirstQuerySchema,
     response: createPageSchema(unlockCodeSchema),
-    handler: async ({ client, query }, { database }) =>
-      createPage(await listUnlockCodes(database, client.id, query), query.limit),
+    handler: ({ client, query }, { database }) => listUnlockCodes(database, client.id, query),
   },
   ...unlockCodesStaffRoutes,
 ];
