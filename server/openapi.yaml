@@ -662,6 +662,31 @@ components:
             $ref: "#/components/schemas/Device"
         programTerm:
           $ref: "#/components/schemas/ProgramTerm"
+        termsAcceptance:
+          type:
+            - object
+            - "null"
+          properties:
+            termsUrl:
+              type: string
+            enrolmentFeeCents:
+              type: integer
+            monthlyFeeCents:
+              type: integer
+            unlockFeeCents:
+              type:
+                - integer
+                - "null"
+            acceptedAt:
+              type: string
+              format: date-time
+          required:
+            - termsUrl
+            - enrolmentFeeCents
+            - monthlyFeeCents
+            - unlockFeeCents
+            - acceptedAt
+          description: The terms and fees at submission. Null for a prospect or an import.
       required:
         - id
         - authSubject
@@ -683,6 +708,7 @@ components:
         - vehicles
         - devices
         - programTerm
+        - termsAcceptance
     ClientImport:
       type: object
       properties:
@@ -2883,6 +2909,65 @@ paths:
                       - type: "null"
                 required:
                   - payment
+        default:
+          description: A common error
+          content:
+            application/problem+json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /staff/clients/{id}/payments:
+    get:
+      operationId: listClientPayments
+      summary: List a client's payments, newest first
+      tags:
+        - Staff
+      security:
+        - staffKey: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+        - schema:
+            type: string
+            pattern: ^\d{1,15}$
+          required: false
+          name: cursor
+          in: query
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 100
+            default: 30
+          required: false
+          name: limit
+          in: query
+        - schema:
+            $ref: "#/components/schemas/PaymentPurpose"
+          required: false
+          name: purpose
+          in: query
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Payment"
+                  nextCursor:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - items
+                  - nextCursor
         default:
           description: A common error
           content:
@@ -7028,7 +7113,7 @@ paths:
               schema:
                 $ref: "#/components/schemas/Client"
         "409":
-          description: EMAIL_IN_USE
+          description: EMAIL_IN_USE, CLIENT_ERASED
           content:
             application/problem+json:
               schema:
@@ -7935,8 +8020,8 @@ paths:
       operationId: changeClientState
       summary: Suspend, reinstate, close or reopen an account
       description: The client is notified. Closing requires that no device is active,
-        turns autopay off and cancels the upcoming appointment. Reopening
-        returns to `enrolled_pending`.
+        turns autopay off and cancels an appointment that has neither started
+        nor been checked in. Reopening returns to `enrolled_pending`.
       tags:
         - Staff
       security:
@@ -7972,7 +8057,7 @@ paths:
               schema:
                 $ref: "#/components/schemas/ClientDetails"
         "409":
-          description: STATE_TRANSITION_NOT_ALLOWED, DEVICE_STILL_ACTIVE
+          description: STATE_TRANSITION_NOT_ALLOWED, DEVICE_STILL_ACTIVE, CLIENT_ERASED
           content:
             application/problem+json:
               schema:

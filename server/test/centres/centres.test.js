@@ -110,6 +110,7 @@ describe('staff routes', () => {
   it.each([
     ['lat', { lat: 91 }],
     ['timeZone', { timeZone: 'Eastern' }],
+    ['timeZone', { timeZone: 'PST' }],
     ['services', { services: [] }],
     ['services.0', { services: ['valet'] }],
     ['hoursJson', { hoursJson: { monday: { opens: '08:00', closes: '17:00' } } }],

@@ -29,6 +29,7 @@ it('lists only the configured reminder channels', async () => {
 
 it.each([
   ['timeZone', 'Eastern'],
+  ['timeZone', 'IET'],
   ['currency', 'JPY'],
   ['country', 'USA'],
   ['supportPhone', '+1703555'],

@@ -1,6 +1,7 @@
 import { createSinglePage } from '../../db/pagination.js';
 import { requireRecord } from '../../http/errors.js';
-import { findCentre, listActiveCentres, updateCentre } from './centres.repository.js';
+import { assertTimeZoneSupported } from '../timeZones/timeZones.service.js';
+import { findCentre, insertCentre, listActiveCentres, updateCentre } from './centres.repository.js';
 import { locatePostcode } from './postcodes.js';
 import { listUtcOffsets } from './utcOffsets.js';
 
@@ -19,7 +20,13 @@ export async function getCentre(database, centreId) {
   return formatCentre(centre);
 }
 
+export async function publishCentre(database, centre) {
+  await assertTimeZoneSupported(database, centre.timeZone);
+  return formatCentre(await insertCentre(database, centre));
+}
+
 export async function editCentre(database, centreId, changes) {
-  await getCentre(database, centreId);
-  return formatCentre(await updateCentre(database, centreId, changes));
+  if (changes.timeZone) await assertTimeZoneSupported(database, changes.timeZone);
+  const centre = await updateCentre(database, centreId, changes);
+  return formatCentre(requireRecord(centre, `centreId=${centreId}`));
 }

@@ -1,8 +1,8 @@
 import { createPageSchema, createSinglePage } from '../../db/pagination.js';
 import { idParamsSchema } from '../../http/schemas.js';
-import { insertCentre, listAllCentres } from './centres.repository.js';
+import { listAllCentres } from './centres.repository.js';
 import { centreInputSchema, centreSchema } from './centres.schemas.js';
-import { editCentre, formatCentre } from './centres.service.js';
+import { editCentre, formatCentre, publishCentre } from './centres.service.js';
 
 export const centresStaffRoutes = [
   {
@@ -24,7 +24,7 @@ export const centresStaffRoutes = [
     body: centreInputSchema.extend({ active: centreInputSchema.shape.active.default(true) }),
     status: 201,
     response: centreSchema,
-    handler: async ({ body }, { database }) => formatCentre(await insertCentre(database, body)),
+    handler: ({ body }, { database }) => publishCentre(database, body),
   },
   {
     method: 'patch',

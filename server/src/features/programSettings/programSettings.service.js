@@ -1,5 +1,6 @@
 import { ConflictError, UnavailableError } from '../../http/errors.js';
 import { LIMITS } from '../../limits.js';
+import { assertTimeZoneSupported } from '../timeZones/timeZones.service.js';
 import {
   findProgramSettings,
   hasFinancialRecords,
@@ -32,6 +33,7 @@ export async function getPublishedSettings(dependencies) {
 
 export async function saveProgramSettings(dependencies, settings) {
   const { database } = dependencies;
+  await assertTimeZoneSupported(database, settings.timeZone);
   const currentCurrency = (await findProgramSettings(database))?.currency;
   // Stored amounts have no currency of their own, so a change would redenominate them.
   if (settings.currency !== currentCurrency && (await hasFinancialRecords(database))) {
