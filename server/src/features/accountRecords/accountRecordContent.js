@@ -1,6 +1,5 @@
-import { formatLocalDate, formatTimestamp } from '../../pdf/pdfDates.js';
 import { createDetailSection } from '../../pdf/pdfSection.js';
-import { formatDate } from '../../utils/dates.js';
+import { formatDate, formatLocalDate, formatTimestamp } from '../../utils/dates.js';
 import { formatCents } from '../../utils/money.js';
 import { formatAddress, formatFullName } from '../clients/clientFormatting.js';
 import {

@@ -1,5 +1,4 @@
-import { formatLocalDate, formatTimestamp } from '../../pdf/pdfDates.js';
-import { formatDate } from '../../utils/dates.js';
+import { formatDate, formatLocalDate, formatTimestamp, hasPassed } from '../../utils/dates.js';
 import { formatCents } from '../../utils/money.js';
 import { formatCardLabel } from '../paymentMethods/cards.js';
 import { PURPOSE_LABELS } from '../receipts/receiptContent.js';
@@ -107,7 +106,7 @@ export function buildCreditsSection({ settings: { timeZone, currency }, credits,
 }
 
 function describeAppointmentStatus({ status, endsAt }) {
-  const isUnresolved = status === 'booked' && endsAt <= new Date();
+  const isUnresolved = status === 'booked' && hasPassed(endsAt);
   return isUnresolved ? 'Not recorded' : APPOINTMENT_STATUS_LABELS[status];
 }
 

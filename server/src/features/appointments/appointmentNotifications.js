@@ -1,8 +1,8 @@
-import { formatDateTime } from '../../utils/dates.js';
+import { formatDateTime, hasPassed } from '../../utils/dates.js';
 import { formatPhoneNumber } from '../../utils/phoneNumbers.js';
 import { buildDeepLink, DEEP_LINKS } from '../notifications/deepLinks.js';
 import { createNotification } from '../notifications/notifications.service.js';
-import { getChangeDeadline, hasPassed } from './appointmentTimes.js';
+import { getChangeDeadline } from './appointmentTimes.js';
 
 function describeVisit({ service, centre, startsAt, timeZone }) {
   return `${service} at ${centre.name} on ${formatDateTime(startsAt, timeZone)}`;

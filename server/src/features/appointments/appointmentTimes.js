@@ -8,10 +8,6 @@ export function getCheckInOpening(startsAt) {
   return addDuration(startsAt, { minutes: -60 });
 }
 
-export function hasPassed(instant) {
-  return new Date(instant) <= new Date();
-}
-
 /** The times of an appointment as the API sends them: in the centre's time zone, with its label. */
 export function formatAppointmentTimes({ startsAt, endsAt, timeZone }) {
   return {

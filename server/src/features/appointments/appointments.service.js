@@ -1,4 +1,5 @@
 import { ConflictError, NotFoundError } from '../../http/errors.js';
+import { hasPassed } from '../../utils/dates.js';
 import { generateDigits } from '../../utils/tokens.js';
 import { lockAccount } from '../ledger/ledger.service.js';
 import { syncReminderJobs } from '../reminders/reminders.service.js';
@@ -10,7 +11,7 @@ import {
   findUpcomingAppointment,
   updateAppointment,
 } from './appointments.repository.js';
-import { getChangeDeadline, getCheckInOpening, hasPassed } from './appointmentTimes.js';
+import { getChangeDeadline, getCheckInOpening } from './appointmentTimes.js';
 
 const CHECK_IN_CODE_LENGTH = 6;
 

@@ -1,4 +1,5 @@
 import { ConflictError, requireRecord } from '../../http/errors.js';
+import { hasPassed } from '../../utils/dates.js';
 import { assertClientState, INSTALLED_STATES, OPEN_STATES } from '../clients/clientStates.js';
 import { lockAccount } from '../ledger/ledger.service.js';
 import { DEFAULT_REMINDER_SETTINGS } from '../reminders/reminders.schemas.js';
@@ -13,7 +14,6 @@ import {
   lockSlots,
 } from './appointments.repository.js';
 import { assertChangesOpen, changeAppointment } from './appointments.service.js';
-import { hasPassed } from './appointmentTimes.js';
 
 /** Applies every booking rule, for a new appointment and a reschedule alike. */
 async function reserveBookableSlot(transaction, { clientState, slotId, service }) {

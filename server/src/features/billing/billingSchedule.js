@@ -1,11 +1,7 @@
-import { addDays, addMonths } from '../../utils/dates.js';
+import { addDays, addMonths, getDayOfMonth } from '../../utils/dates.js';
 
 /** The last day that every month has. No cycle starts later, and no autopay runs later. */
 export const LAST_COMMON_DAY = 28;
-
-function getDayOfMonth(date) {
-  return Number(date.slice(8));
-}
 
 function setDayOfMonth(date, day) {
   return `${date.slice(0, 8)}${String(day).padStart(2, '0')}`;

@@ -1,13 +1,8 @@
-import { DateTime } from 'luxon';
-import { addDays } from '../../utils/dates.js';
+import { addDays, formatMonthAndDay } from '../../utils/dates.js';
 import { updateNextBillingDate } from '../ledger/accounts.repository.js';
 import { lockAccount, postLedgerEntry } from '../ledger/ledger.service.js';
 import { listDevicesActiveOn } from './billing.repository.js';
 import { listBillingCycles } from './billingSchedule.js';
-
-function formatMonthAndDay(date) {
-  return DateTime.fromISO(date, { locale: 'en-US' }).toFormat('LLL d');
-}
 
 /** `Dec 21 to Jan 20 · Civic` */
 export function describeMonthlyFee({ startDate, endDate }, vehicleModel) {

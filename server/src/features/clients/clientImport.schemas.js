@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { amountCentsSchema, dateSchema, emailSchema, instantSchema } from '../../http/schemas.js';
 import { LIMITS } from '../../limits.js';
+import { getDayOfMonth, hasPassed } from '../../utils/dates.js';
 import { LAST_COMMON_DAY } from '../billing/billingSchedule.js';
 import { serialSchema } from '../devices/devices.schemas.js';
 import { vehicleInputSchema } from '../vehicles/vehicles.schemas.js';
@@ -9,10 +10,7 @@ import { personalDetailsSchema } from './personalDetails.schemas.js';
 
 const importedDeviceSchema = z.object({
   serial: serialSchema,
-  installedAt: instantSchema.refine(
-    (installedAt) => new Date(installedAt) <= new Date(),
-    'must not be in the future',
-  ),
+  installedAt: instantSchema.refine(hasPassed, 'must not be in the future'),
   vehicle: vehicleInputSchema,
 });
 
@@ -40,7 +38,7 @@ export const clientImportSchema = z
       .meta({ description: 'Default: 35 days from today.' }),
     nextBillingDate: dateSchema
       .refine(
-        (date) => Number(date.slice(-2)) <= LAST_COMMON_DAY,
+        (date) => getDayOfMonth(date) <= LAST_COMMON_DAY,
         `day of month must be from 1 to ${LAST_COMMON_DAY}`,
       )
       .meta({ description: 'The first day of the first cycle to bill. Today or later.' }),

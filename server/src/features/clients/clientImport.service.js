@@ -1,5 +1,4 @@
 import { ConflictError, ValidationError } from '../../http/errors.js';
-import { getToday } from '../../utils/dates.js';
 import { hashToken } from '../../utils/tokens.js';
 import { cancelUpcomingAppointment } from '../appointments/appointments.service.js';
 import { markDeviceActive, upsertDevice } from '../devices/devices.repository.js';
@@ -8,7 +7,7 @@ import { updateNextBillingDate } from '../ledger/accounts.repository.js';
 import { lockAccount, postLedgerEntry } from '../ledger/ledger.service.js';
 import { DEEP_LINKS } from '../notifications/deepLinks.js';
 import { createNotification } from '../notifications/notifications.service.js';
-import { getProgramSettings } from '../programSettings/programSettings.service.js';
+import { getProgramDate } from '../programSettings/programSettings.service.js';
 import { clearAwaitingDevice, insertVehicle } from '../vehicles/vehicles.repository.js';
 import { findClientImport, insertClientImport } from './clientImport.repository.js';
 import { updateClientDetails, updateClientState } from './clients.repository.js';
@@ -22,7 +21,7 @@ async function importDevice(transaction, clientId, { serial, installedAt, vehicl
 }
 
 async function importBilling(transaction, clientId, input) {
-  const today = getToday((await getProgramSettings(transaction)).timeZone);
+  const today = await getProgramDate(transaction);
   // The billing job posts every cycle from nextBillingDate, so an earlier date would post past fees.
   if (input.nextBillingDate < today) {
     throw new ValidationError({ nextBillingDate: `must not be before today=${today}` });

@@ -1,8 +1,8 @@
 import { requireRecord } from '../../http/errors.js';
-import { addDays, getToday } from '../../utils/dates.js';
+import { addDays } from '../../utils/dates.js';
 import { DEEP_LINKS } from '../notifications/deepLinks.js';
 import { createNotification } from '../notifications/notifications.service.js';
-import { getProgramSettings } from '../programSettings/programSettings.service.js';
+import { getProgramDate } from '../programSettings/programSettings.service.js';
 import {
   findAccount,
   findAccountForUpdate,
@@ -78,7 +78,7 @@ async function restoreGoodStanding(transaction, clientId) {
 export async function postLedgerEntry(transaction, entry) {
   const { clientId, amountCents } = entry;
   const account = await lockAccount(transaction, clientId);
-  const today = getToday((await getProgramSettings(transaction)).timeZone);
+  const today = await getProgramDate(transaction);
   const isDebit = amountCents > 0;
   const balanceCents = account.balanceCents + amountCents;
 

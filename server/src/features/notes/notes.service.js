@@ -1,4 +1,5 @@
 import { ConflictError, requireRecord } from '../../http/errors.js';
+import { hasPassed } from '../../utils/dates.js';
 import { assertClientState, OPEN_STATES } from '../clients/clientStates.js';
 import { lockAccount } from '../ledger/ledger.service.js';
 import { DEEP_LINKS } from '../notifications/deepLinks.js';
@@ -13,7 +14,7 @@ async function lockEditableNote(transaction, clientId, noteId) {
   if (note.authorRole === 'staff') {
     throw new ConflictError('NOTE_WRITTEN_BY_STAFF', `noteId=${noteId} has authorRole=staff`);
   }
-  if (note.editDeadlineAt <= new Date()) {
+  if (hasPassed(note.editDeadlineAt)) {
     const deadline = note.editDeadlineAt.toISOString();
     throw new ConflictError('NOTE_EDIT_CLOSED', `editDeadlineAt=${deadline} has passed`);
   }

@@ -4,7 +4,7 @@ import { LIMITS } from '../../limits.js';
 import { getToday } from '../../utils/dates.js';
 import { findClient } from '../clients/clients.repository.js';
 import { lockAccount } from '../ledger/ledger.service.js';
-import { getProgramSettings } from '../programSettings/programSettings.service.js';
+import { getProgramDate, getProgramSettings } from '../programSettings/programSettings.service.js';
 import { getStorableDetails, isCardExpired } from './cards.js';
 import {
   findPaymentMethod,
@@ -17,10 +17,6 @@ import {
 import { enqueueCardDeletion, tokeniseCard } from './processorCards.service.js';
 
 const ADD_CARD_LIMIT = { name: 'add_card', maxCount: 15, windowSeconds: 3600 };
-
-async function getProgramDate(database) {
-  return getToday((await getProgramSettings(database)).timeZone);
-}
 
 function formatPaymentMethod({ clientId, processorRef, ...method }, today) {
   return { ...method, isExpired: isCardExpired(method, today) };

@@ -1,6 +1,6 @@
 import { ConflictError, requireRecord } from '../../http/errors.js';
 import { enqueueJob } from '../../jobs/jobQueue.js';
-import { addDuration } from '../../utils/dates.js';
+import { addDuration, hasPassed } from '../../utils/dates.js';
 import { findPayment } from './payments.repository.js';
 import { settlePayment } from './paymentSettlement.service.js';
 
@@ -12,7 +12,7 @@ const STAFF_FAILURE_AGE = { minutes: 15 };
 const RECHECK_DURATION = { days: 7 };
 
 function hasReachedAge(payment, age) {
-  return addDuration(payment.createdAt, age) <= new Date();
+  return hasPassed(addDuration(payment.createdAt, age));
 }
 
 function createUnconfirmedFailure() {

@@ -3,7 +3,7 @@ import { LIMITS } from '../../limits.js';
 import { getToday } from '../../utils/dates.js';
 import { lockAccount } from '../ledger/ledger.service.js';
 import { assertCardUnexpired, getPaymentMethod } from '../paymentMethods/paymentMethods.service.js';
-import { getProgramSettings } from '../programSettings/programSettings.service.js';
+import { getProgramDate, getProgramSettings } from '../programSettings/programSettings.service.js';
 import { findUnlockCodeByPayment } from '../unlockCodes/unlockCodes.repository.js';
 import { scheduleReconciliation } from './paymentReconciliation.service.js';
 import {
@@ -46,8 +46,7 @@ function getPurpose({ clientState }, { deviceId }) {
  * @param {string} [request.deviceId] Makes it an unlock payment.
  */
 export async function recordPayment(transaction, account, request) {
-  const { timeZone } = await getProgramSettings(transaction);
-  const [year] = getToday(timeZone).split('-');
+  const [year] = (await getProgramDate(transaction)).split('-');
   const payment = await insertPendingPayment(transaction, {
     ...request,
     clientId: account.clientId,

@@ -1,5 +1,6 @@
 import { ConflictError, UnavailableError } from '../../http/errors.js';
 import { LIMITS } from '../../limits.js';
+import { getToday } from '../../utils/dates.js';
 import { assertTimeZoneSupported } from '../timeZones/timeZones.service.js';
 import {
   findProgramSettings,
@@ -17,6 +18,11 @@ export async function getProgramSettings(database) {
   const settings = await findProgramSettings(database);
   if (!settings) throw new ProgramNotConfiguredError();
   return settings;
+}
+
+/** Today's date in the program's time zone. */
+export async function getProgramDate(database) {
+  return getToday((await getProgramSettings(database)).timeZone);
 }
 
 export function listReminderChannels({ smsSender, voiceSender }) {

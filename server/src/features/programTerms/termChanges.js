@@ -1,5 +1,10 @@
-import { addDays, addMonths, formatDate } from '../../utils/dates.js';
-import { countDaysInRange, countUnitsBetween } from './termProgress.js';
+import {
+  addDays,
+  addMonths,
+  countDaysInRange,
+  countUnitsBetween,
+  formatDate,
+} from '../../utils/dates.js';
 
 function formatUnits(count, unit) {
   return count.toLocaleString('en-US', { style: 'unit', unit, unitDisplay: 'long' });

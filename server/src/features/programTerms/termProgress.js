@@ -1,15 +1,4 @@
-import { DateTime } from 'luxon';
-
-/** The whole number of `unit` ('days' or 'months') from one YYYY-MM-DD date to another. */
-export function countUnitsBetween(unit, fromDate, toDate) {
-  const [from, to] = [fromDate, toDate].map((date) => DateTime.fromISO(date, { zone: 'utc' }));
-  return Math.floor(to.diff(from, unit).get(unit));
-}
-
-/** Both dates are included. Zero if `toDate` precedes `fromDate`. */
-export function countDaysInRange(fromDate, toDate) {
-  return Math.max(countUnitsBetween('days', fromDate, toDate) + 1, 0);
-}
+import { countDaysInRange } from '../../utils/dates.js';
 
 function getTermStatus({ startDate, endDate }, today) {
   if (today < startDate) return 'upcoming';

@@ -1,5 +1,5 @@
-import { formatTimestamp } from '../../pdf/pdfDates.js';
 import { createDetailSection } from '../../pdf/pdfSection.js';
+import { formatTimestamp } from '../../utils/dates.js';
 import { formatCents } from '../../utils/money.js';
 import { formatAddress, formatFullName, formatGreeting } from '../clients/clientFormatting.js';
 import { formatCardLabel } from '../paymentMethods/cards.js';

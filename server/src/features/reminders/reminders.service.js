@@ -1,8 +1,7 @@
 import { UnprocessableError } from '../../http/errors.js';
 import { enqueueJob, removeJob } from '../../jobs/jobQueue.js';
-import { addDuration } from '../../utils/dates.js';
+import { addDuration, hasPassed } from '../../utils/dates.js';
 import { findAppointment } from '../appointments/appointments.repository.js';
-import { hasPassed } from '../appointments/appointmentTimes.js';
 import { sendEmail } from '../emails/emails.service.js';
 import {
   getProgramSettings,
