@@ -17,6 +17,10 @@ export function createTextSchema(maxLength, { minLength = 1 } = {}) {
     );
 }
 
+export function removeDuplicates(items) {
+  return [...new Set(items)];
+}
+
 // Ids are compared with PostgreSQL's lower-case output, and are part of file store keys.
 export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });

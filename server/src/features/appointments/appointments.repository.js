@@ -60,23 +60,6 @@ export function listCentreAppointments(database, centreId, { date, timeZone }) {
   );
 }
 
-export function findSlotWithCentre(database, slotId) {
-  return database.queryRow(
-    `SELECT starts_at, centres.services, centres.active AS is_centre_active
-     FROM slots JOIN service_centres AS centres ON centres.id = slots.centre_id
-     WHERE slots.id = $1`,
-    [slotId],
-  );
-}
-
-/** Locks in id order, so that two clients who swap slots cannot deadlock. */
-export async function lockSlots(transaction, slotIds) {
-  await transaction.executeStatement(
-    'SELECT 1 FROM slots WHERE id = ANY($1) ORDER BY id FOR NO KEY UPDATE',
-    [slotIds],
-  );
-}
-
 export function insertAppointment(transaction, appointment) {
   const { clientId, slotId, service, reminderChannels, reminderLeads } = appointment;
   return transaction.queryRow(

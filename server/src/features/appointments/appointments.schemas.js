@@ -1,9 +1,8 @@
 import { z } from 'zod';
 import { idSchema, instantSchema } from '../../http/schemas.js';
+import { serviceSchema } from '../centres/centres.schemas.js';
 import { clientSchema } from '../clients/clients.schemas.js';
 import { reminderSettingsSchema } from '../reminders/reminders.schemas.js';
-
-const serviceSchema = z.enum(['installation', 'repair', 'removal']);
 
 export const checkInCodeSchema = z.string().regex(/^\d{6}$/, 'must be 6 digits');
 

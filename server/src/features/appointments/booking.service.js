@@ -4,14 +4,17 @@ import { assertClientState, INSTALLED_STATES, OPEN_STATES } from '../clients/cli
 import { lockAccount } from '../ledger/ledger.service.js';
 import { DEFAULT_REMINDER_SETTINGS } from '../reminders/reminders.schemas.js';
 import { syncReminderJobs } from '../reminders/reminders.service.js';
-import { releaseSlot, reserveSlot } from '../slots/slots.repository.js';
+import {
+  findSlotWithCentre,
+  lockSlots,
+  releaseSlot,
+  reserveSlot,
+} from '../slots/slots.repository.js';
 import { notifyAppointmentEvent } from './appointmentNotifications.js';
 import {
   findAppointment,
-  findSlotWithCentre,
   findUpcomingAppointment,
   insertAppointment,
-  lockSlots,
 } from './appointments.repository.js';
 import { assertChangesOpen, changeAppointment } from './appointments.service.js';
 

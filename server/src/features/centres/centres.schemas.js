@@ -11,6 +11,8 @@ import {
 const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'];
 const SERVICES = ['installation', 'repair', 'removal'];
 
+export const serviceSchema = z.enum(SERVICES);
+
 const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'must be a time as HH:MM');
 
 const dayHoursSchema = z
@@ -29,7 +31,7 @@ export const centreInputSchema = z.object({
     .strictObject(Object.fromEntries(WEEKDAYS.map((day) => [day, dayHoursSchema.optional()])))
     .meta({ description: "Opening hours in the centre's time zone. A closed day is absent." }),
   services: z
-    .array(z.enum(SERVICES))
+    .array(serviceSchema)
     .min(1)
     .max(SERVICES.length)
     .overwrite((services) => SERVICES.filter((service) => services.includes(service))),

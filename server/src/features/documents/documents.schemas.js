@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, instantSchema } from '../../http/schemas.js';
+import { clientSchema } from '../clients/clients.schemas.js';
 import { DOCUMENT_MIME_TYPES } from './documentFiles.js';
 import { DOCUMENT_TYPES } from './documentTypes.js';
 
@@ -30,10 +31,6 @@ export const documentSchema = z
 export const queuedDocumentSchema = z
   .object({
     ...documentSchema.shape,
-    client: z.object({
-      firstName: z.string().nullable(),
-      lastName: z.string().nullable(),
-      email: z.string(),
-    }),
+    client: clientSchema.pick({ firstName: true, lastName: true, email: true }),
   })
   .meta({ id: 'QueuedDocument' });

@@ -1,3 +1,4 @@
+import { ID_DOCUMENT_TYPES } from '../documents/documentTypes.js';
 import { findEnrolmentProgress } from './enrolment.repository.js';
 import {
   areAllFieldsValid,
@@ -17,7 +18,7 @@ export async function evaluateEnrolment(database, clientId) {
   const isCompleteByStep = {
     1: areAllFieldsValid(personalDetails),
     2: areAllFieldsValid(vehicle),
-    3: isProvided('id_front') && isProvided('id_back'),
+    3: ID_DOCUMENT_TYPES.every(isProvided),
     4: progress.requiredDocumentTypes.every(isProvided),
     5: progress.hasUpcomingAppointment,
   };

@@ -13,7 +13,9 @@ const newsSchema = z
     category: categorySchema,
     title: z.string(),
     body: z.string(),
-    recipientCount: z.int().describe('The number of inboxes that it has reached so far.'),
+    recipientCount: z
+      .int()
+      .meta({ description: 'The number of inboxes that it has reached so far.' }),
     createdAt: instantSchema,
     completedAt: instantSchema.nullable(),
   })

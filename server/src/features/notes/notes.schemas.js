@@ -4,9 +4,9 @@ import { createTextSchema, idSchema, instantSchema } from '../../http/schemas.js
 import { LIMITS } from '../../limits.js';
 
 export const noteInputSchema = z.object({
-  body: createTextSchema(LIMITS.maxNoteLength).describe(
-    'Plain text. Its length is counted in Unicode code points, after trimming.',
-  ),
+  body: createTextSchema(LIMITS.maxNoteLength).meta({
+    description: 'Plain text. Its length is counted in Unicode code points, after trimming.',
+  }),
 });
 
 export const noteSchema = z
@@ -19,7 +19,9 @@ export const noteSchema = z
     editedAt: instantSchema.nullable(),
     editDeadlineAt: instantSchema
       .nullable()
-      .describe('The client can edit or delete the note until then. Null for a staff note.'),
+      .meta({
+        description: 'The client can edit or delete the note until then. Null for a staff note.',
+      }),
   })
   .meta({ id: 'Note' });
 

@@ -17,8 +17,10 @@ export const messageInputSchema = z.object({
   title: createTextSchema(100)
     .refine((title) => !/[\r\n]/.test(title), 'must be one line')
     .refine(isDiscreet, 'must not contain an amount, an unlock code or a mention of a court')
-    .describe('Also the push text and the email subject: no amount, unlock code or "court".'),
-  body: createTextSchema(5000).describe('Plain text.'),
+    .meta({
+      description: 'Also the push text and the email subject: no amount, unlock code or "court".',
+    }),
+  body: createTextSchema(5000).meta({ description: 'Plain text.' }),
 });
 
 export const notificationSchema = z

@@ -2,6 +2,7 @@ import { ConflictError, requireRecord, UnprocessableError } from '../../http/err
 import { consumeRateLimit } from '../../http/rateLimits.js';
 import { LIMITS } from '../../limits.js';
 import { getToday } from '../../utils/dates.js';
+import { formatFullName } from '../clients/clientFormatting.js';
 import { findClient } from '../clients/clients.repository.js';
 import { lockAccount } from '../ledger/ledger.service.js';
 import { getProgramDate, getProgramSettings } from '../programSettings/programSettings.service.js';
@@ -76,9 +77,9 @@ export async function addCard({ database, paymentProcessor }, clientId, { isDefa
   assertCardUnexpired(details, today);
   assertWithinCardLimit(await listPaymentMethods(database, clientId), details);
 
-  const { firstName, lastName } = await findClient(database, clientId);
-  const holder = { clientId, currency, holderName: `${firstName} ${lastName}` };
-  const processorRef = await tokeniseCard(paymentProcessor, { ...input, ...holder });
+  const holderName = formatFullName(await findClient(database, clientId));
+  const card = { ...input, clientId, currency, holderName };
+  const processorRef = await tokeniseCard(paymentProcessor, card);
 
   try {
     const method = await database.runTransaction((transaction) =>

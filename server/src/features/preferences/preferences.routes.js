@@ -12,7 +12,10 @@ const choicesSchema = z.object({
 const preferencesSchema = choicesSchema
   .extend({
     clientId: idSchema,
-    pushToken: z.string().nullable().describe('The token that this session registered.'),
+    pushToken: z
+      .string()
+      .nullable()
+      .meta({ description: 'The token that this session registered.' }),
   })
   .meta({ id: 'Preferences' });
 

@@ -6,11 +6,12 @@ import {
   emailSchema,
   httpsUrlSchema,
   phoneSchema,
+  removeDuplicates,
   timeZoneSchema,
 } from '../../http/schemas.js';
 import { LIMITS } from '../../limits.js';
-
-const REQUIRABLE_DOCUMENT_TYPES = ['court_order', 'insurance', 'registration'];
+import { REQUIRABLE_DOCUMENT_TYPES } from '../documents/documentTypes.js';
+import { REMINDER_CHANNELS } from '../reminders/reminders.schemas.js';
 
 function hasTwoDecimalDigits(currency) {
   if (!Intl.supportedValuesOf('currency').includes(currency)) return false;
@@ -36,14 +37,14 @@ export const programSettingsInputSchema = z.object({
     .meta({ description: 'Null where the program does not sell unlock codes.' }),
   requiredDocumentTypes: z
     .array(z.enum(REQUIRABLE_DOCUMENT_TYPES))
-    .overwrite((types) => [...new Set(types)])
+    .overwrite(removeDuplicates)
     .default(REQUIRABLE_DOCUMENT_TYPES)
     .meta({ description: 'Required in addition to both sides of the ID.' }),
 });
 
 export const programSettingsSchema = programSettingsInputSchema
   .extend({
-    reminderChannels: z.array(z.enum(['email', 'sms', 'voice'])),
+    reminderChannels: z.array(z.enum(REMINDER_CHANNELS)),
     limits: z.object(Object.fromEntries(Object.keys(LIMITS).map((name) => [name, z.int()]))),
   })
   .meta({ id: 'ProgramSettings' });

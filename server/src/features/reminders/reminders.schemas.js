@@ -1,12 +1,9 @@
 import { z } from 'zod';
+import { removeDuplicates } from '../../http/schemas.js';
 
 export const REMINDER_CHANNELS = ['email', 'sms', 'voice'];
 export const REMINDER_LEAD_MINUTES = [1440, 120];
 export const DEFAULT_REMINDER_SETTINGS = { reminderChannels: ['email'], reminderLeads: [1440] };
-
-function removeDuplicates(items) {
-  return [...new Set(items)];
-}
 
 export const reminderSettingsSchema = z
   .object({

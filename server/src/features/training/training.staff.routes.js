@@ -43,8 +43,8 @@ export const trainingStaffRoutes = [
     status: 201,
     response: staffVideoSchema,
     errors: {
+      ...MULTIPART_ERRORS,
       409: ['TOO_MANY_VIDEOS'],
-      413: MULTIPART_ERRORS[413],
       422: [...MULTIPART_ERRORS[422], 'VIDEO_TYPE_UNSUPPORTED'],
     },
     handler: ({ body, request }, dependencies) =>

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { amountCentsSchema, idSchema, instantSchema } from '../../http/schemas.js';
+import { vehicleSchema } from '../vehicles/vehicles.schemas.js';
 
 export const unlockPurchaseInputSchema = z.object({
   deviceId: idSchema,
@@ -21,7 +22,7 @@ export const unlockCodeSchema = feedEntrySchema
     paymentId: idSchema,
     amountCents: z.int(),
     isRefunded: z.boolean(),
-    vehicle: z.object({ year: z.int(), make: z.string(), model: z.string(), plate: z.string() }),
+    vehicle: vehicleSchema.pick({ year: true, make: true, model: true, plate: true }),
   })
   .meta({ id: 'UnlockCode' });
 

@@ -27,8 +27,9 @@ export async function assertVehicleExists(database, clientId, vehicleId) {
 
 function assertVinUnused(vehicles, vin) {
   const duplicate = vehicles.find((vehicle) => vehicle.vin === vin);
-  if (duplicate)
+  if (duplicate) {
     throw new ConflictError('VEHICLE_EXISTS', `vehicleId=${duplicate.id} has this vin`);
+  }
 }
 
 export function addVehicle(database, clientId, vehicleInput) {
