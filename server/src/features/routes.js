@@ -1,19 +1,19 @@
 import { accountDeletionRoutes } from './accountDeletion/accountDeletion.routes.js';
 import { accountRecordsRoutes } from './accountRecords/accountRecords.routes.js';
 import { appointmentsRoutes } from './appointments/appointments.routes.js';
-import { auditRoutes } from './audit/audit.routes.js';
+import { auditStaffRoutes } from './audit/audit.staff.routes.js';
 import { authRoutes } from './auth/auth.routes.js';
 import { autopayRoutes } from './autopay/autopay.routes.js';
 import { centresRoutes } from './centres/centres.routes.js';
-import { clientsRoutes } from './clients/clients.routes.js';
+import { clientsStaffRoutes } from './clients/clients.staff.routes.js';
 import { devicesRoutes } from './devices/devices.routes.js';
 import { documentsRoutes } from './documents/documents.routes.js';
 import { enrolmentRoutes } from './enrolment/enrolment.routes.js';
 import { healthRoutes } from './health/health.routes.js';
 import { homeRoutes } from './home/home.routes.js';
-import { installationRoutes } from './installation/installation.routes.js';
+import { installationStaffRoutes } from './installation/installation.staff.routes.js';
 import { ledgerRoutes } from './ledger/ledger.routes.js';
-import { newsRoutes } from './news/news.routes.js';
+import { newsStaffRoutes } from './news/news.staff.routes.js';
 import { notesRoutes } from './notes/notes.routes.js';
 import { notificationsRoutes } from './notifications/notifications.routes.js';
 import { paymentMethodsRoutes } from './paymentMethods/paymentMethods.routes.js';
@@ -24,8 +24,8 @@ import { programSettingsRoutes } from './programSettings/programSettings.routes.
 import { programTermsRoutes } from './programTerms/programTerms.routes.js';
 import { pushRoutes } from './push/push.routes.js';
 import { receiptsRoutes } from './receipts/receipts.routes.js';
-import { refundsRoutes } from './refunds/refunds.routes.js';
-import { remindersRoutes } from './reminders/reminders.routes.js';
+import { refundsStaffRoutes } from './refunds/refunds.staff.routes.js';
+import { smsWebhookRoutes } from './reminders/smsWebhook.routes.js';
 import { slotsRoutes } from './slots/slots.routes.js';
 import { trainingRoutes } from './training/training.routes.js';
 import { unlockCodesRoutes } from './unlockCodes/unlockCodes.routes.js';
@@ -41,7 +41,7 @@ export const routes = [
   ...ledgerRoutes,
   ...paymentMethodsRoutes,
   ...receiptsRoutes,
-  ...refundsRoutes,
+  ...refundsStaffRoutes,
   ...unlockCodesRoutes,
   ...autopayRoutes,
   ...enrolmentRoutes,
@@ -49,12 +49,12 @@ export const routes = [
   ...centresRoutes,
   ...slotsRoutes,
   ...appointmentsRoutes,
-  ...remindersRoutes,
-  ...installationRoutes,
+  ...smsWebhookRoutes,
+  ...installationStaffRoutes,
   ...trainingRoutes,
   ...notificationsRoutes,
   ...pushRoutes,
-  ...newsRoutes,
+  ...newsStaffRoutes,
   ...preferencesRoutes,
   ...notesRoutes,
   ...profileRoutes,
@@ -63,6 +63,6 @@ export const routes = [
   ...devicesRoutes,
   ...programTermsRoutes,
   ...accountRecordsRoutes,
-  ...clientsRoutes,
-  ...auditRoutes,
+  ...clientsStaffRoutes,
+  ...auditStaffRoutes,
 ];

@@ -1,6 +1,6 @@
 import { getClientKeyPrefix } from '../../gateways/fileStore.js';
 import { sendEmail } from '../emails/emails.service.js';
-import { RETAINED_RECORDS_TEXT } from './accountDeletion.page.js';
+import { RETAINED_RECORDS_TEXT } from './deletionInstructions.js';
 
 export const accountDeletionJobs = [
   {

@@ -1,5 +1,4 @@
 import { getProgramSettings } from '../programSettings/programSettings.service.js';
-import { renderDeletionInstructions } from './accountDeletion.page.js';
 import { accountDeletionSchema } from './accountDeletion.schemas.js';
 import {
   cancelAccountDeletion,
@@ -7,6 +6,7 @@ import {
   requestAccountDeletion,
 } from './accountDeletion.service.js';
 import { accountDeletionStaffRoutes } from './accountDeletion.staff.routes.js';
+import { renderDeletionInstructions } from './deletionInstructions.js';
 
 export const accountDeletionRoutes = [
   {

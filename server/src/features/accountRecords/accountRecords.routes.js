@@ -1,26 +1,18 @@
 import { z } from 'zod';
 import { renderHtmlPage } from '../../http/htmlPage.js';
-import { idParamsSchema, idSchema, instantSchema } from '../../http/schemas.js';
+import { idParamsSchema } from '../../http/schemas.js';
 import { sendFile } from '../../http/sendFile.js';
 import { PDF_CONTENT_TYPE } from '../../pdf/renderPdf.js';
 import { formatPhoneNumber } from '../../utils/phoneNumbers.js';
 import { PAYMENT_STATES } from '../clients/clientStates.js';
 import { getProgramSettings } from '../programSettings/programSettings.service.js';
+import { accountRecordSchema } from './accountRecords.schemas.js';
 import {
   createAccountRecord,
   openRecordFile,
   openRecordFileByToken,
   RECORD_LIFETIME_DAYS,
 } from './accountRecords.service.js';
-
-const accountRecordSchema = z
-  .object({
-    id: idSchema,
-    recordNo: z.string(),
-    createdAt: instantSchema,
-    expiresAt: instantSchema,
-  })
-  .meta({ id: 'AccountRecord' });
 
 function renderInvalidLinkPage({ name, supportPhone }) {
   return renderHtmlPage({

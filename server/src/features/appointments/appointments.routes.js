@@ -13,13 +13,13 @@ import {
 } from './appointments.schemas.js';
 import {
   cancelBeforeDeadline,
-  checkInAppointment,
   getAppointment,
   runAppointmentTransaction,
   saveReminderSettings,
 } from './appointments.service.js';
 import { appointmentsStaffRoutes } from './appointments.staff.routes.js';
 import { bookAppointment, rescheduleAppointment } from './booking.service.js';
+import { checkInAppointment } from './checkIn.service.js';
 
 /** Applies `change(transaction, appointment, body)` to the caller's appointment. */
 async function applyClientChange(database, { client, params, body }, change) {

@@ -1,19 +1,15 @@
 import { ConflictError, NotFoundError } from '../../http/errors.js';
 import { hasPassed } from '../../utils/dates.js';
-import { generateDigits } from '../../utils/tokens.js';
 import { lockAccount } from '../ledger/ledger.service.js';
 import { syncReminderJobs } from '../reminders/reminders.service.js';
 import { releaseSlot } from '../slots/slots.repository.js';
-import { notifyAppointmentEvent } from './appointmentNotifications.js';
+import { notifyAppointmentEvent } from './appointmentNotifications.service.js';
 import {
   findAppointment,
-  findAppointmentByCheckInCode,
   findUpcomingAppointment,
   updateAppointment,
 } from './appointments.repository.js';
-import { getChangeDeadline, getCheckInOpening } from './appointmentTimes.js';
-
-const CHECK_IN_CODE_LENGTH = 6;
+import { getChangeDeadline } from './appointmentTimes.js';
 
 /** With `clientId`, another client's appointment is not found. Staff callers omit it. */
 export async function getAppointment(database, { appointmentId, clientId }) {
@@ -96,36 +92,6 @@ export async function cancelUpcomingAppointment(transaction, clientId) {
 export function saveReminderSettings(transaction, appointment, reminderSettings) {
   assertStatus(appointment, ['booked']);
   return changeAppointment(transaction, appointment, reminderSettings);
-}
-
-async function generateUnusedCheckInCode(transaction) {
-  let checkInCode;
-  do {
-    checkInCode = generateDigits(CHECK_IN_CODE_LENGTH);
-  } while (await findAppointmentByCheckInCode(transaction, checkInCode));
-  return checkInCode;
-}
-
-export async function checkInAppointment(transaction, appointment) {
-  if (appointment.status === 'checked_in') return appointment;
-  assertStatus(appointment, ['booked']);
-
-  const { startsAt, endsAt } = appointment;
-  const opensAt = getCheckInOpening(startsAt);
-  if (!hasPassed(opensAt)) {
-    throw new ConflictError(
-      'CHECK_IN_NOT_OPEN',
-      `checkInOpensAt=${opensAt.toISOString()} is in the future`,
-    );
-  }
-  if (hasPassed(endsAt)) {
-    throw new ConflictError('CHECK_IN_CLOSED', `endsAt=${endsAt.toISOString()} has passed`);
-  }
-  return changeAppointment(transaction, appointment, {
-    status: 'checked_in',
-    checkInCode: await generateUnusedCheckInCode(transaction),
-    checkedInAt: new Date(),
-  });
 }
 
 /** A no-show can be completed, for a client who arrived late. */

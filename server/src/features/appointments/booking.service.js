@@ -10,7 +10,7 @@ import {
   releaseSlot,
   reserveSlot,
 } from '../slots/slots.repository.js';
-import { notifyAppointmentEvent } from './appointmentNotifications.js';
+import { notifyAppointmentEvent } from './appointmentNotifications.service.js';
 import {
   findAppointment,
   findUpcomingAppointment,

@@ -26,7 +26,7 @@ async function getDevice(database, clientId, deviceId) {
   return requireRecord(await findDevice(database, clientId, deviceId), `deviceId=${deviceId}`);
 }
 
-function notifyOfDeviceChange(transaction, clientId, { title, body }) {
+function notifyDeviceChange(transaction, clientId, { title, body }) {
   return createNotification(transaction, {
     clientId,
     kind: 'account',
@@ -68,7 +68,7 @@ export async function activateDevice(transaction, { clientId, deviceId }) {
     await updateClientState(transaction, clientId, 'installed');
   }
   await startBilling(transaction, clientId);
-  await notifyOfDeviceChange(transaction, clientId, {
+  await notifyDeviceChange(transaction, clientId, {
     title: 'Your device is installed',
     body: `Device ${device.serial} is now active in your ${formatVehicleName(device.vehicle)}.`,
   });
@@ -89,7 +89,7 @@ export async function removeDevice(transaction, { clientId, deviceId }) {
 
   await markDeviceRemoved(transaction, deviceId);
   if (device.status === 'active') {
-    await notifyOfDeviceChange(transaction, clientId, {
+    await notifyDeviceChange(transaction, clientId, {
       title: 'Your device was removed',
       body: `Device ${device.serial} was removed from your ${formatVehicleName(device.vehicle)}. No more monthly fees are added for it.`,
     });

@@ -1,18 +1,14 @@
-import { z } from 'zod';
 import { createPageSchema, newestFirstQuerySchema } from '../../db/pagination.js';
 import { idParamsSchema } from '../../http/schemas.js';
-import { clientSchema } from '../clients/clients.schemas.js';
 import { getClient } from '../clients/clients.service.js';
 import { listClientAuthoredNotes, listNotes } from './notes.repository.js';
-import { noteInputSchema, notePageSchema, noteSchema } from './notes.schemas.js';
+import {
+  noteInputSchema,
+  notePageSchema,
+  noteSchema,
+  noteWithClientSchema,
+} from './notes.schemas.js';
 import { addStaffNote } from './notes.service.js';
-
-const noteWithClientSchema = z
-  .object({
-    ...noteSchema.shape,
-    client: clientSchema.pick({ firstName: true, lastName: true, email: true }),
-  })
-  .meta({ id: 'NoteWithClient' });
 
 export const notesStaffRoutes = [
   {

@@ -1,23 +1,6 @@
-import { z } from 'zod';
-import { idSchema } from '../../http/schemas.js';
 import { findPreferences, savePreferences } from './preferences.repository.js';
+import { preferenceChoicesSchema, preferencesSchema } from './preferences.schemas.js';
 import { unsubscribeRoutes } from './unsubscribe.routes.js';
-
-const choicesSchema = z.object({
-  newsletters: z.boolean(),
-  promotions: z.boolean(),
-  updates: z.boolean(),
-});
-
-const preferencesSchema = choicesSchema
-  .extend({
-    clientId: idSchema,
-    pushToken: z
-      .string()
-      .nullable()
-      .meta({ description: 'The token that this session registered.' }),
-  })
-  .meta({ id: 'Preferences' });
 
 export const preferencesRoutes = [
   {
@@ -36,7 +19,7 @@ export const preferencesRoutes = [
     summary: 'Turn news categories on or off',
     description: 'An omitted category keeps its value. Account notices cannot be turned off.',
     access: 'client',
-    body: choicesSchema.partial().meta({ id: 'PreferenceChoices' }),
+    body: preferenceChoicesSchema.partial().meta({ id: 'PreferenceChoices' }),
     response: preferencesSchema,
     async handler({ client, body }, { database }) {
       await savePreferences(database, client.id, body);

@@ -1,12 +1,5 @@
-import { z } from 'zod';
 import { savePushToken } from './push.repository.js';
-
-const pushTokenSchema = z
-  .object({
-    token: z.string().regex(/^[\w:.-]{1,1024}$/, 'must be an APNs or FCM device token'),
-    platform: z.enum(['ios', 'android']),
-  })
-  .meta({ id: 'PushToken' });
+import { pushTokenSchema } from './push.schemas.js';
 
 export const pushRoutes = [
   {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { createTextSchema, idSchema } from '../../http/schemas.js';
+import { createTextSchema, idSchema, instantSchema } from '../../http/schemas.js';
+import { clientSchema } from '../clients/clients.schemas.js';
 
 // The first model year with 17-character VINs.
 const MIN_MODEL_YEAR = 1981;
@@ -40,3 +41,11 @@ export const vehicleSchema = z
     vin: z.string(),
   })
   .meta({ id: 'Vehicle' });
+
+export const vehicleAwaitingDeviceSchema = z
+  .object({
+    ...vehicleSchema.shape,
+    createdAt: instantSchema,
+    client: clientSchema.pick({ id: true, state: true, firstName: true, lastName: true }),
+  })
+  .meta({ id: 'VehicleAwaitingDevice' });

@@ -1,20 +1,14 @@
-import { z } from 'zod';
 import { createPageSchema, newestFirstQuerySchema } from '../../db/pagination.js';
-import { idParamsSchema, idSchema, instantSchema } from '../../http/schemas.js';
-import { clientSchema } from '../clients/clients.schemas.js';
+import { idParamsSchema, idSchema } from '../../http/schemas.js';
 import { listVehiclesAwaitingDevice } from './vehicles.repository.js';
-import { vehicleInputSchema, vehicleSchema } from './vehicles.schemas.js';
+import {
+  vehicleAwaitingDeviceSchema,
+  vehicleInputSchema,
+  vehicleSchema,
+} from './vehicles.schemas.js';
 import { correctVehicle, deleteUnusedVehicle } from './vehicles.service.js';
 
 const vehicleParamsSchema = idParamsSchema.extend({ vehicleId: idSchema });
-
-const vehicleAwaitingDeviceSchema = z
-  .object({
-    ...vehicleSchema.shape,
-    createdAt: instantSchema,
-    client: clientSchema.pick({ id: true, state: true, firstName: true, lastName: true }),
-  })
-  .meta({ id: 'VehicleAwaitingDevice' });
 
 export const vehiclesStaffRoutes = [
   {

@@ -5,7 +5,7 @@ import { deviceInputSchema, deviceSchema } from '../devices/devices.schemas.js';
 import { ADD_DEVICE_ERRORS } from '../devices/devices.service.js';
 import { completeInstallation } from './installation.service.js';
 
-export const installationRoutes = [
+export const installationStaffRoutes = [
   {
     method: 'post',
     path: '/staff/appointments/:id/complete-installation',

@@ -1,27 +1,11 @@
-import { z } from 'zod';
 import { createPageSchema, newestFirstQuerySchema } from '../../db/pagination.js';
-import { idempotencyHeadersSchema, idSchema, instantSchema } from '../../http/schemas.js';
+import { idempotencyHeadersSchema } from '../../http/schemas.js';
 import { messageInputSchema } from '../notifications/notifications.schemas.js';
 import { listNews } from './news.repository.js';
+import { newsCategorySchema, newsSchema } from './news.schemas.js';
 import { publishNews } from './news.service.js';
 
-const categorySchema = z.enum(['newsletters', 'promotions', 'updates']);
-
-const newsSchema = z
-  .object({
-    id: idSchema,
-    category: categorySchema,
-    title: z.string(),
-    body: z.string(),
-    recipientCount: z
-      .int()
-      .meta({ description: 'The number of inboxes that it has reached so far.' }),
-    createdAt: instantSchema,
-    completedAt: instantSchema.nullable(),
-  })
-  .meta({ id: 'News' });
-
-export const newsRoutes = [
+export const newsStaffRoutes = [
   {
     method: 'post',
     path: '/staff/news',
@@ -31,7 +15,7 @@ export const newsRoutes = [
       'The worker delivers it by inbox, email and push. Repeating a request with the same Idempotency-Key returns the first news item.',
     access: 'staff',
     headers: idempotencyHeadersSchema,
-    body: messageInputSchema.extend({ category: categorySchema }),
+    body: messageInputSchema.extend({ category: newsCategorySchema }),
     status: 201,
     response: newsSchema,
     errors: { 409: ['IDEMPOTENCY_KEY_REUSED'] },

@@ -4,7 +4,7 @@ import { createTextSchema } from '../../http/schemas.js';
 import { areSecretsEqual } from '../../utils/tokens.js';
 import { handleSmsReply } from './smsOptOuts.service.js';
 
-export const remindersRoutes = [
+export const smsWebhookRoutes = [
   {
     method: 'get',
     path: '/webhooks/kannel',

@@ -4,7 +4,7 @@ import { listUnresolvedRefunds } from './refunds.repository.js';
 import { refundSchema } from './refunds.schemas.js';
 import { refundPayment } from './refunds.service.js';
 
-export const refundsRoutes = [
+export const refundsStaffRoutes = [
   {
     method: 'post',
     path: '/staff/payments/:id/refund',

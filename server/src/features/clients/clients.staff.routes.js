@@ -1,49 +1,14 @@
-import { z } from 'zod';
-import { createPageSchema, newestFirstQuerySchema } from '../../db/pagination.js';
-import { createTextSchema, idParamsSchema } from '../../http/schemas.js';
-import { autopaySchema } from '../autopay/autopay.schemas.js';
-import { deviceSchema } from '../devices/devices.schemas.js';
-import { termsAcceptanceSchema } from '../enrolment/enrolment.schemas.js';
-import { accountSchema } from '../ledger/ledger.schemas.js';
-import { paymentMethodSchema } from '../paymentMethods/paymentMethods.schemas.js';
-import { programTermSchema } from '../programTerms/programTerms.schemas.js';
-import { vehicleSchema } from '../vehicles/vehicles.schemas.js';
+import { createPageSchema } from '../../db/pagination.js';
+import { idParamsSchema } from '../../http/schemas.js';
+import { clientDetailsSchema } from './clientDetails.schemas.js';
 import { getClientDetails } from './clientDetails.service.js';
 import { clientImportSchema } from './clientImport.schemas.js';
 import { importClient } from './clientImport.service.js';
-import { clientSchema, clientStateSchema } from './clients.schemas.js';
+import { clientSchema, searchQuerySchema, stateChangeSchema } from './clients.schemas.js';
 import { searchClients } from './clientSearch.repository.js';
 import { changeClientState } from './stateChanges.service.js';
 
-const clientDetailsSchema = z
-  .object({
-    ...clientSchema.shape,
-    account: accountSchema,
-    autopay: autopaySchema,
-    paymentMethods: z.array(paymentMethodSchema),
-    vehicles: z.array(vehicleSchema),
-    devices: z.array(deviceSchema),
-    programTerm: programTermSchema,
-    termsAcceptance: termsAcceptanceSchema
-      .nullable()
-      .meta({ description: 'The terms and fees at submission. Null for a prospect or an import.' }),
-  })
-  .meta({ id: 'ClientDetails' });
-
-const searchQuerySchema = newestFirstQuerySchema.extend({
-  search: createTextSchema(254, { minLength: 2 }).optional().meta({
-    description:
-      'Words that each start a name, email, phone or licence number; or a whole plate, VIN or device serial. Case, accents and punctuation are ignored. A word of 1 or 2 characters must match in full.',
-  }),
-  state: clientStateSchema.optional(),
-});
-
-const stateChangeSchema = z.object({
-  state: clientStateSchema,
-  reason: createTextSchema(300).optional().meta({ description: 'Shown to the client.' }),
-});
-
-export const clientsRoutes = [
+export const clientsStaffRoutes = [
   {
     method: 'get',
     path: '/staff/clients',
