@@ -16,7 +16,13 @@ import {
 import { settleDebits } from '../../src/features/ledger/ledger.service.js';
 import { insertUnsettledDebit } from '../../src/features/ledger/unsettledDebits.repository.js';
 import { formatCardLabel, getStorableDetails } from '../../src/features/paymentMethods/cards.js';
-import { addDays, addDuration, getLocalDate, getToday } from '../../src/utils/dates.js';
+import {
+  addDays,
+  addDuration,
+  getDayOfMonth,
+  getLocalDate,
+  getToday,
+} from '../../src/utils/dates.js';
 import { generateDigits } from '../../src/utils/tokens.js';
 import { createFakeProcessorRef } from '../gateways/fakePaymentProcessor.js';
 import { listBillingEvents } from './billingEvents.js';
@@ -53,8 +59,7 @@ async function seedBillingSchedule(database, { id, device }) {
 }
 
 async function seedAutopay(database, method, currentCycle) {
-  const dayBeforeDueDate = DateTime.fromISO(currentCycle.endDate).minus({ days: 2 }).day;
-  const chargeDay = Math.min(dayBeforeDueDate, LAST_COMMON_DAY);
+  const chargeDay = Math.min(getDayOfMonth(addDays(currentCycle.endDate, -2)), LAST_COMMON_DAY);
   await upsertEnabledAutopay(database, method.clientId, {
     methodId: method.id,
     chargeDay,

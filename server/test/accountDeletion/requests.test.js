@@ -22,7 +22,7 @@ describe('a prospect', () => {
     expect(await dumpDatabase()).not.toContain(client.id);
   });
 
-  it("loses their files, and other clients' files remain", async () => {
+  it("has their files deleted, and other clients' files remain", async () => {
     await createDocument(await createClient());
 
     await postDeletionRequest(await createProspectReadyToSubmit());
@@ -40,7 +40,7 @@ describe('a prospect', () => {
     expect(await listRows('slots')).toMatchObject([{ booked: 0 }]);
   });
 
-  it('loses their files when staff send the id in upper case', async () => {
+  it('has their files deleted when staff send the id in upper case', async () => {
     const { id } = await createProspectReadyToSubmit();
 
     await requestAs(await createStaff()).post(

@@ -8,6 +8,7 @@ import { createLedgerEntry } from '../factories/ledger.js';
 import { createPaymentMethod } from '../factories/paymentMethods.js';
 import { createPayment } from '../factories/payments.js';
 import { createProgramTerm } from '../factories/programTerms.js';
+import { createVideo } from '../factories/training.js';
 import { requestAs } from '../support/api.js';
 import { capturePdfText } from '../support/pdfText.js';
 
@@ -100,14 +101,7 @@ it('does not call a past appointment missed before staff record its outcome', as
 
 it('prints the date on which a training video was completed', async () => {
   const client = await createClient();
-  const video = await createRow('training_videos', {
-    title: 'How the device works',
-    storageKey: 'training/device',
-    sizeBytes: 1,
-    durationSec: 100,
-    required: true,
-    sortOrder: 1,
-  });
+  const video = await createVideo({ title: 'How the device works' });
   await createRow('video_progress', {
     clientId: client.id,
     videoId: video.id,

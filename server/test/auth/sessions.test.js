@@ -1,16 +1,11 @@
 import { expect, it } from 'vitest';
-import { createSession } from '../../src/features/auth/sessions.service.js';
-import { createClient } from '../factories/clients.js';
+import { addClientSession, createClient } from '../factories/clients.js';
 import { requestAs } from '../support/api.js';
 import { dumpDatabase, listRows } from '../support/queries.js';
-import { advanceTime, database, runJob } from '../support/testServer.js';
+import { advanceTime, runJob } from '../support/testServer.js';
 
 async function getHomeStatus(session) {
   return (await requestAs(session).get('/home')).status;
-}
-
-async function createSecondSession(client) {
-  return { token: await createSession(database, client.id) };
 }
 
 it('stores no session token', async () => {
@@ -49,7 +44,7 @@ it('does not extend a session twice in one day', async () => {
 
 it('revokes only the current session on sign-out', async () => {
   const client = await createClient();
-  const secondSession = await createSecondSession(client);
+  const secondSession = await addClientSession(client);
 
   await requestAs(client).delete('/auth/session');
 
@@ -58,7 +53,7 @@ it('revokes only the current session on sign-out', async () => {
 
 it('revokes every session on sign-out everywhere', async () => {
   const client = await createClient();
-  const secondSession = await createSecondSession(client);
+  const secondSession = await addClientSession(client);
 
   await requestAs(client).delete('/auth/sessions');
 

@@ -2,7 +2,7 @@ import { describe, expect, it, vi } from 'vitest';
 import { createClient } from '../factories/clients.js';
 import { requestAnonymously } from '../support/api.js';
 import { dumpDatabase, listRows } from '../support/queries.js';
-import { advanceTime, dependencies, logLines, sentMessages } from '../support/testServer.js';
+import { advanceTime, dependencies, getLastOneTimeCode, logLines } from '../support/testServer.js';
 
 const EMAIL = 'ana@example.com';
 
@@ -16,7 +16,7 @@ function postVerify(code, email = EMAIL) {
 
 async function requestCode(email) {
   await postStart(email).expect(204);
-  return sentMessages.at(-1).text.match(/^\d{6}$/m)[0];
+  return getLastOneTimeCode();
 }
 
 function getIncorrectCode(code) {

@@ -56,6 +56,13 @@ it.each([0, 99, -500])('skips the run at a balance of %i cents', async (balanceC
   await runBillingOn(nextRunDate);
 
   expect(await listRows('payments')).toEqual([]);
+});
+
+it('advances the schedule after a skipped run', async () => {
+  await createAutopayPayer({ nextRunDate, balanceCents: 0 });
+
+  await runBillingOn(nextRunDate);
+
   expect(await listRows('autopay')).toMatchObject([{ nextRunDate: '2027-02-15' }]);
 });
 

@@ -1,21 +1,17 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { TEST_CARDS } from '../../dev/gateways/testCards.js';
-import { createSession } from '../../src/features/auth/sessions.service.js';
+import { addClientSession } from '../factories/clients.js';
 import { createLedgerEntry } from '../factories/ledger.js';
 import { createPaymentMethod } from '../factories/paymentMethods.js';
-import { setProgramSettings } from '../factories/programSettings.js';
 import { postPayment, postRefund } from '../payments/paymentRequests.js';
-import { deleteAllRows } from '../support/deleteAllRows.js';
 import { getBalanceCents, listRows } from '../support/queries.js';
 import {
   advanceTime,
-  database,
   logLines,
   paymentProcessor,
+  resetTestState,
   runJob,
-  setTime,
-  START_TIME,
 } from '../support/testServer.js';
 import { createAutopayPayer } from './billingSupport.js';
 
@@ -35,8 +31,7 @@ const OPERATIONS = {
   postCredit: (payer, { amountCents }) => createLedgerEntry(payer, { amountCents: -amountCents }),
   async payBalance(payer, { amountCents, card }) {
     const method = await createPaymentMethod(payer, { number: card.number });
-    const token = await createSession(database, payer.id);
-    await postPayment({ token, method }, { amountCents });
+    await postPayment(await addClientSession(payer), { amountCents, methodId: method.id });
   },
   async refundPayment() {
     const payment = (await listRows('payments')).find(({ status }) => status === 'succeeded');
@@ -84,14 +79,6 @@ async function assertPaymentsMatchCharges() {
   );
 }
 
-async function resetState() {
-  setTime(START_TIME);
-  paymentProcessor.charges.clear();
-  paymentProcessor.refunds.clear();
-  await deleteAllRows(database);
-  await setProgramSettings();
-}
-
 it(
   'keeps the balance, the ledger and the processor consistent',
   { timeout: TIMEOUT_MS },
@@ -113,7 +100,7 @@ it(
       await assertPaymentsMatchCharges();
     });
 
-    await fc.assert(property.beforeEach(resetState), { seed: SEED, numRuns: 25 });
+    await fc.assert(property.beforeEach(resetTestState), { seed: SEED, numRuns: 25 });
     expect(logLines.filter((line) => line.includes('account billing failed'))).toEqual([]);
   },
 );

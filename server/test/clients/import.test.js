@@ -6,7 +6,13 @@ import { createDevice, VEHICLE_INPUT } from '../factories/devices.js';
 import { createStaff } from '../factories/staff.js';
 import { requestAnonymously, requestAs } from '../support/api.js';
 import { getBalanceCents, listRows } from '../support/queries.js';
-import { listSentMessages, runDueJobs, runJob, setTime } from '../support/testServer.js';
+import {
+  getLastOneTimeCode,
+  listSentMessages,
+  runDueJobs,
+  runJob,
+  setTime,
+} from '../support/testServer.js';
 
 const EMAIL = 'dana@example.org';
 const DEVICE = { serial: 'SA-1', installedAt: '2026-06-20T15:00:00.000Z', vehicle: VEHICLE_INPUT };
@@ -54,7 +60,7 @@ it('bills from the next billing date, with no past fee', async () => {
 it('makes the first sign-in that of an existing client', async () => {
   const { id } = (await postImport()).body;
   await requestAnonymously().post('/auth/start').send({ email: EMAIL });
-  const [code] = listSentMessages('email')[0].text.match(/^\d{6}$/m);
+  const code = getLastOneTimeCode();
 
   const response = await requestAnonymously().post('/auth/verify').send({ email: EMAIL, code });
 
@@ -121,7 +127,7 @@ describe('an address that already signed in as a prospect', () => {
     });
   });
 
-  it('loses the installation that it booked', async () => {
+  it('has its booked installation cancelled', async () => {
     const prospect = await createClient({ state: 'prospect', email: EMAIL });
     await createAppointment(prospect, await createSlot());
 
@@ -130,7 +136,7 @@ describe('an address that already signed in as a prospect', () => {
     expect(await listRows('appointments')).toMatchObject([{ status: 'cancelled' }]);
   });
 
-  it('is told by email', async () => {
+  it('is notified by email', async () => {
     await createClient({ state: 'prospect', email: EMAIL });
 
     await postImport();

@@ -42,7 +42,7 @@ it.each([
   expect((await getClientPage({ search })).items).toMatchObject([{ id: client.id }]);
 });
 
-it.each(["' & | !:*", '%_', '\\\\', 'da'])('finds nobody by search=%s', async (search) => {
+it.each(["' & | !:*", '%_', '\\\\', 'da'])('finds no client by search=%s', async (search) => {
   await createDevice(await createClient());
 
   expect((await getClientPage({ search })).items).toEqual([]);

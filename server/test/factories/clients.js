@@ -37,5 +37,10 @@ export async function createClient(overrides = {}) {
   await createRow('accounts', { clientId: client.id, nextBillingDate });
   if (balanceCents) await createLedgerEntry(client, { amountCents: balanceCents, dueDate });
   if (compliance) await updateCompliance(database, client.id, compliance);
-  return { ...client, token: await createSession(database, client.id) };
+  return addClientSession(client);
+}
+
+/** Resolves to `client` with the `token` of a new session. */
+export async function addClientSession(client) {
+  return { ...client, token: await createSession(getFactoryDependencies().database, client.id) };
 }

@@ -5,7 +5,7 @@ import { ESCAPED_MARKUP_TEXT, MARKUP_TEXT, notifyClient } from '../factories/mes
 import { createStaff } from '../factories/staff.js';
 import { requestAs } from '../support/api.js';
 import { advanceTime, listSentMessages, runDueJobs, START_TIME } from '../support/testServer.js';
-import { listInbox, putPreferences, putPushToken } from './requests.js';
+import { listInbox, putPreferences, putPushToken } from './messageRequests.js';
 
 const NOTICE = { title: 'Please call us', body: 'We have a question about your device.' };
 

@@ -15,7 +15,7 @@ import {
   sentMessages,
   START_TIME,
 } from '../support/testServer.js';
-import { listInbox, NEWS, publishNews, putPreferences, putPushToken } from './requests.js';
+import { listInbox, NEWS, publishNews, putPreferences, putPushToken } from './messageRequests.js';
 
 function runBatch(news) {
   return runJob('send_news_batch', { newsId: news.id });

@@ -5,7 +5,7 @@ import { createNote, ESCAPED_MARKUP_TEXT, MARKUP_TEXT } from '../factories/messa
 import { createStaff } from '../factories/staff.js';
 import { requestAs } from '../support/api.js';
 import { advanceTime, listSentMessages, runDueJobs } from '../support/testServer.js';
-import { listInbox } from './requests.js';
+import { listInbox } from './messageRequests.js';
 
 function postNote(client, body) {
   return requestAs(client).post('/notes').send({ body });

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { createClient } from '../factories/clients.js';
 import { requestAnonymously } from '../support/api.js';
 import { database, listSentMessages, runDueJobs } from '../support/testServer.js';
-import { getPreferences, publishNews, putPreferences } from './requests.js';
+import { getPreferences, publishNews, putPreferences } from './messageRequests.js';
 
 async function receiveNewsEmail() {
   const client = await createClient({ state: 'prospect' });

@@ -1,18 +1,16 @@
 import { expect, it, vi } from 'vitest';
-import { createSession } from '../../src/features/auth/sessions.service.js';
-import { createClient } from '../factories/clients.js';
+import { addClientSession, createClient } from '../factories/clients.js';
 import { notifyClient } from '../factories/messages.js';
 import { requestAs } from '../support/api.js';
 import { listRows } from '../support/queries.js';
 import {
   advanceTime,
-  database,
   dependencies,
   listSentMessages,
   retryFailedJobs,
   runDueJobs,
 } from '../support/testServer.js';
-import { getPreferences, putPushToken } from './requests.js';
+import { getPreferences, putPushToken } from './messageRequests.js';
 
 async function createRegisteredClient() {
   const client = await createClient();
@@ -21,7 +19,7 @@ async function createRegisteredClient() {
 }
 
 async function registerSecondSession(client) {
-  await putPushToken({ token: await createSession(database, client.id) }, 'tablet');
+  await putPushToken(await addClientSession(client), 'tablet');
 }
 
 /** Runs the due jobs and resolves to every token that has received a push. */

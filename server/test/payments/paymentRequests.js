@@ -13,7 +13,7 @@ export function postPayment(payer, { idempotencyKey = randomUUID(), ...overrides
     .send({ amountCents: 5000, methodId: payer.method.id, ...overrides });
 }
 
-/** Has a new payer pay their whole balance with a card from TEST_CARDS. */
+/** Creates a payer and posts a payment of the whole balance with `card`, from TEST_CARDS. */
 export async function startPayment(card) {
   const payer = await createPayer({ card });
   return { payer, payment: (await postPayment(payer)).body };

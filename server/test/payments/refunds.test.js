@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it, vi } from 'vitest';
 import { TEST_CARDS } from '../../dev/gateways/testCards.js';
 import { getAsStaff } from '../support/api.js';
-import { getAccount, getBalanceCents, listNotifications } from '../support/queries.js';
+import { getAccount, getBalanceCents, listNotifications, listRows } from '../support/queries.js';
 import { paymentProcessor, runJob } from '../support/testServer.js';
 import { getPayment, postRefund, postWebhook, startPayment } from './paymentRequests.js';
 
@@ -20,6 +20,15 @@ it('returns the amount to the balance, due in 35 days', async () => {
   await postRefund(payment);
 
   expect(await getAccount(payer)).toMatchObject({ balanceCents: 5000, nextDueDate: '2027-02-15' });
+});
+
+it('describes the payment and the refund in the ledger by their card', async () => {
+  const { payment } = await startPayment(TEST_CARDS.success);
+
+  await postRefund(payment);
+
+  const descriptions = (await listRows('ledger_entries')).map((entry) => entry.description);
+  expect(descriptions.filter((description) => description === 'Visa 4242')).toHaveLength(2);
 });
 
 it('notifies the client', async () => {

@@ -1,8 +1,7 @@
 import { expect, it } from 'vitest';
-import { createSession } from '../../src/features/auth/sessions.service.js';
-import { createClient } from '../factories/clients.js';
+import { addClientSession, createClient } from '../factories/clients.js';
 import { requestAnonymously, requestAs } from '../support/api.js';
-import { database, runDueJobs, sentMessages } from '../support/testServer.js';
+import { getLastOneTimeCode, runDueJobs, sentMessages } from '../support/testServer.js';
 
 const NEW_EMAIL = 'ana@example.org';
 
@@ -12,7 +11,7 @@ function postEmailChange(client, email = NEW_EMAIL) {
 
 async function requestCode(client) {
   await postEmailChange(client).expect(204);
-  return sentMessages.findLast(({ to }) => to === NEW_EMAIL).text.match(/^\d{6}$/m)[0];
+  return getLastOneTimeCode();
 }
 
 function postVerify(client, code) {
@@ -51,7 +50,7 @@ it('notifies the previous address', async () => {
 
 it('revokes every session except the current one', async () => {
   const client = await createClient();
-  const otherSession = { token: await createSession(database, client.id) };
+  const otherSession = await addClientSession(client);
 
   await changeEmail(client);
 

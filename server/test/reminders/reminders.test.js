@@ -235,7 +235,7 @@ describe('replies to a text', () => {
     ]);
   });
 
-  it('refuses a wrong secret', async () => {
+  it('refuses an incorrect secret', async () => {
     const visit = await bookVisit();
 
     await sendReply('STOP', { secret: 'wrong' }).expect(401);

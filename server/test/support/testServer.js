@@ -91,7 +91,14 @@ export function listSentMessages(channel) {
   return sentMessages.filter((message) => message.channel === channel);
 }
 
-beforeEach(async () => {
+/** The one-time code in the newest email. */
+export function getLastOneTimeCode() {
+  return listSentMessages('email')
+    .at(-1)
+    .text.match(/^\d{6}$/m)[0];
+}
+
+export async function resetTestState() {
   vi.useFakeTimers({ toFake: ['Date'] });
   setTime(START_TIME);
   Object.assign(dependencies, createFakeSenders(sentMessages));
@@ -103,7 +110,9 @@ beforeEach(async () => {
   await mkdir(fileDirectory);
   await deleteAllRows(database);
   await setProgramSettings();
-});
+}
+
+beforeEach(resetTestState);
 
 afterAll(async () => {
   server.close();

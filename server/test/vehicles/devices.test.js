@@ -1,9 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { createClient } from '../factories/clients.js';
 import { createDevice, createVehicle, VEHICLE_INPUT } from '../factories/devices.js';
 import { createPaymentMethod } from '../factories/paymentMethods.js';
 import { createStaff } from '../factories/staff.js';
+import { postUnlockPurchase } from '../payments/paymentRequests.js';
 import { requestAs } from '../support/api.js';
 import { getAccount, getBalanceCents, listNotifications, listRows } from '../support/queries.js';
 import { advanceTime, runDueJobs, runJob, setTime, START_TIME } from '../support/testServer.js';
@@ -175,10 +175,7 @@ describe('a client with two vehicles', () => {
     const { client, secondDevice } = await createClientWithTwoDevices();
     const method = await createPaymentMethod(client);
 
-    await requestAs(client)
-      .post('/unlock-codes')
-      .set('Idempotency-Key', randomUUID())
-      .send({ deviceId: secondDevice.id, methodId: method.id, expectedFeeCents: 3500 });
+    await postUnlockPurchase({ ...client, method, device: secondDevice });
 
     expect(await listRows('unlock_codes')).toMatchObject([{ deviceId: secondDevice.id }]);
   });
