@@ -1,7 +1,7 @@
 import pino from 'pino';
 
 // An allowlist: pg errors carry row values in `detail`, and body parser errors carry the raw body.
-export function serializeError(error) {
+function serializeError(error) {
   return {
     type: error.name,
     code: error.code,

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { TEST_CARDS } from './testCards.js';
 
-export const DELAYED_SETTLEMENT_MS = 8000;
+const DELAYED_SETTLEMENT_MS = 8000;
 export const FAKE_WEBHOOK_HEADERS = { 'x-fake-signature': 'valid' };
 
 const FAILURE_CODES = { declined: 'CARD_DECLINED', insufficientFunds: 'INSUFFICIENT_FUNDS' };

@@ -3,7 +3,7 @@ import { newestFirstQuerySchema } from '../../db/pagination.js';
 import { createTextSchema, dateSchema, idSchema, instantSchema } from '../../http/schemas.js';
 import { CLIENT_STATES } from './clientStates.js';
 
-export const clientStateSchema = z.enum(CLIENT_STATES).meta({ id: 'ClientState' });
+const clientStateSchema = z.enum(CLIENT_STATES).meta({ id: 'ClientState' });
 
 export const clientSchema = z
   .object({

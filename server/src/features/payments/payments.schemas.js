@@ -5,7 +5,7 @@ import { amountCentsSchema, idSchema, instantSchema } from '../../http/schemas.j
 import { refundSchema } from '../refunds/refunds.schemas.js';
 import { unlockCodeSchema } from '../unlockCodes/unlockCodes.schemas.js';
 
-export const paymentPurposeSchema = z
+const paymentPurposeSchema = z
   .enum(['balance', 'unlock', 'enrolment'])
   .meta({ id: 'PaymentPurpose' });
 

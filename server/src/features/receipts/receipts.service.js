@@ -30,9 +30,6 @@ export async function sendReceiptEmail(dependencies, paymentId) {
   const { database } = dependencies;
   const { clientId } = await findPayment(database, paymentId);
   const receipt = await getReceipt(database, clientId, paymentId);
-  // Staff can refund a payment after account deletion, which leaves a placeholder address.
-  if (receipt.client.email.endsWith('.invalid')) return;
-
   const { fileName, bytes } = await renderReceiptFile(receipt);
   await sendEmail(dependencies, {
     to: receipt.client.email,
