@@ -1,17 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
 import { APPOINTMENT_PHASE_TAGS } from '../../constants/appointmentPhases';
 import { ROUTES } from '../../constants/routes';
 import { SERVICE_LABELS } from '../../constants/services';
-import { SPACING } from '../../styles/tokens';
 import { getAppointmentPhase } from '../../utils/appointments';
 import { formatCentreTime } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 import DateTile from '../common/DateTile';
-import ListRow from '../common/ListRow';
 import RowGroup from '../common/RowGroup';
 import SectionHeader from '../common/SectionHeader';
-import Tag from '../common/Tag';
+import TaggedRow from '../common/TaggedRow';
+
+/** The centre's name, with the year if it is not the current one. */
+function describeAppointment({ centre, startsAt }, now) {
+  const year = formatCentreTime(startsAt, 'YYYY');
+  return joinDetails(centre.name, Number(year) !== now.getFullYear() && year);
+}
 
 /** Rows that each open an appointment, under `title`. Renders nothing without appointments. */
 export default function AppointmentList({ title, appointments, now }) {
@@ -23,27 +26,16 @@ export default function AppointmentList({ title, appointments, now }) {
       <SectionHeader title={title} />
       <RowGroup>
         {appointments.map((appointment) => (
-          <ListRow
+          <TaggedRow
             key={appointment.id}
             leading={<DateTile startsAt={appointment.startsAt} />}
             title={SERVICE_LABELS[appointment.service]}
-            subtitle={joinDetails(
-              formatCentreTime(appointment.startsAt, 'YYYY'),
-              appointment.centre.name,
-            )}
+            subtitle={describeAppointment(appointment, now)}
+            tag={APPOINTMENT_PHASE_TAGS[getAppointmentPhase(appointment, now)]}
             onPress={() => navigation.push(ROUTES.APPOINTMENT, { appointmentId: appointment.id })}
-          >
-            <Tag
-              {...APPOINTMENT_PHASE_TAGS[getAppointmentPhase(appointment, now)]}
-              style={styles.tag}
-            />
-          </ListRow>
+          />
         ))}
       </RowGroup>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  tag: { alignSelf: 'flex-start', marginTop: SPACING.xs },
-});

@@ -1,12 +1,11 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { COLORS, RADII } from '../../styles/tokens';
 import { formatDuration } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 import { formatWatchedPercent } from '../../utils/training';
 import Icon from '../common/Icon';
-import ListRow from '../common/ListRow';
 import NavyGradient from '../common/NavyGradient';
-import Tag from '../common/Tag';
+import TaggedRow from '../common/TaggedRow';
 
 const TOPIC_ICONS = {
   general: 'play',
@@ -15,19 +14,13 @@ const TOPIC_ICONS = {
   unlock: 'key',
   payments: 'wallet',
 };
-// On a narrower screen the tag goes under the title, which it would otherwise squeeze.
-const MIN_WIDTH_FOR_TRAILING_TAG = 375;
+const WATCHED_TAG = { label: 'Watched', variant: 'success', icon: 'checkmark-circle' };
 
 export default function VideoRow({ video, onPress }) {
-  const { width, fontScale } = useWindowDimensions();
-  const isWide = width >= MIN_WIDTH_FOR_TRAILING_TAG * fontScale;
   const isInProgress = video.watchedSec > 0 && !video.completed;
-  const watchedTag = video.completed ? (
-    <Tag label="Watched" variant="success" icon="checkmark-circle" style={!isWide && styles.tag} />
-  ) : undefined;
 
   return (
-    <ListRow
+    <TaggedRow
       leading={
         <NavyGradient style={styles.thumbnail}>
           <Icon name={TOPIC_ICONS[video.topic]} size={22} color={COLORS.accent} />
@@ -39,11 +32,9 @@ export default function VideoRow({ video, onPress }) {
         video.required && 'Required',
         isInProgress && formatWatchedPercent(video),
       )}
-      trailing={isWide ? watchedTag : undefined}
+      tag={video.completed && WATCHED_TAG}
       onPress={onPress}
-    >
-      {!isWide && watchedTag}
-    </ListRow>
+    />
   );
 }
 
@@ -55,5 +46,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADII.input,
   },
-  tag: { alignSelf: 'flex-start', marginTop: 4 },
 });
