@@ -16,7 +16,7 @@ export function useCentre(centreId) {
   const unlistedCentreQuery = useQuery({
     queryKey: ['centres', centreId],
     queryFn: () => getCentre(centreId),
-    enabled: Boolean(centreId) && !listedCentreQuery.data,
+    enabled: !listedCentreQuery.data,
   });
   return listedCentreQuery.data ? listedCentreQuery : unlistedCentreQuery;
 }

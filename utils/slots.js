@@ -12,6 +12,10 @@ export function hasCapacity(slot) {
   return slot.booked < slot.capacity;
 }
 
+export function isBookable(slot, now) {
+  return hasCapacity(slot) && !hasPassed(slot.startsAt, now);
+}
+
 /** Whether an appointment in `slot` would already be past its change deadline. */
 export function isInsideChangeDeadline(slot, now) {
   return hasPassed(dayjs(slot.startsAt).subtract(CHANGE_DEADLINE_HOURS, 'hour').toDate(), now);

@@ -1,11 +1,12 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { SERVICE_LABELS } from '../../constants/services';
 import { useBookSlot } from '../../hooks/useAppointments';
-import { useCentres } from '../../hooks/useCentres';
+import { useCentres, useSlots } from '../../hooks/useCentres';
 import { useHome } from '../../hooks/useHome';
 import { useNow } from '../../hooks/useNow';
 import { showSuccessToast } from '../../services/feedback';
 import { getAppointmentPhase, listBookableServices } from '../../utils/appointments';
+import { isBookable } from '../../utils/slots';
 import CentreChooser from '../centres/CentreChooser';
 import CentreSummaryRow from '../centres/CentreSummaryRow';
 import Notice from '../common/Notice';
@@ -25,7 +26,7 @@ import SlotChooser from './SlotChooser';
  * @param {string} [props.centreId] The centre to start with.
  * @param {string} [props.initialService] Preselected if the client can book it.
  * @param {(appointment: object) => void} props.onBooked
- * @param {import('react').ReactNode} [props.secondaryAction] Shown last in the footer.
+ * @param {import('react').ReactNode} [props.secondaryAction] A way to continue without booking.
  */
 export default function BookingFlow({
   header,
@@ -43,10 +44,12 @@ export default function BookingFlow({
   const [selection, setSelection] = useState({
     centreId: centreId ?? appointment?.centre.id,
     service: initialService,
-    slot: null,
+    slotId: null,
   });
+  const slots = useSlots(selection.centreId).data;
 
   const centre = centres?.find(({ id }) => id === selection.centreId);
+  const slot = slots?.find((item) => item.id === selection.slotId && isBookable(item, now));
   const bookableServices = listBookableServices({ appointment, clientState });
   const offeredServices = bookableServices.filter((name) => centre?.services.includes(name));
   const hasUsableCentre = offeredServices.length > 0;
@@ -59,24 +62,27 @@ export default function BookingFlow({
     setSelection({ ...selection, ...changes });
   }
 
-  function handleSubmit() {
-    const booking = { appointmentId: appointment?.id, slotId: selection.slot.id, service };
-    bookingMutation.mutate(booking, {
-      onSuccess(bookedAppointment) {
-        showSuccessToast(appointment ? 'Your visit is moved' : 'Your visit is booked');
-        onBooked(bookedAppointment);
-      },
-      onError(error) {
-        const isSlotRefused = ['SLOT_FULL', 'SLOT_UNAVAILABLE'].includes(error.code);
-        if (isSlotRefused) setSelection({ ...selection, slot: null });
-      },
-    });
+  function handleBooked(bookedAppointment, { appointmentId }) {
+    showSuccessToast(appointmentId ? 'Your visit is moved' : 'Your visit is booked');
+    onBooked(bookedAppointment);
   }
+
+  function handleSubmit() {
+    const booking = { appointmentId: appointment?.id, slotId: selection.slotId, service };
+    bookingMutation.mutate(booking, { onSuccess: handleBooked });
+  }
+
+  // When only the reply was lost, the refetch after the error finds the appointment in the slot.
+  const isBookedDespiteError = bookingMutation.isError && appointment?.slotId === selection.slotId;
+  const recoverBooking = useEffectEvent(() => handleBooked(appointment, bookingMutation.variables));
+  useEffect(() => {
+    if (isBookedDespiteError) recoverBooking();
+  }, [isBookedDespiteError]);
 
   const phase = appointment && getAppointmentPhase(appointment, now);
   if (phase && phase !== 'changeable') {
     return (
-      <ScreenLayout header={header} footer={secondaryAction}>
+      <ScreenLayout header={header}>
         <AppointmentCard appointment={appointment} />
         <PhaseNotice phase={phase} centre={appointment.centre} />
       </ScreenLayout>
@@ -106,22 +112,19 @@ export default function BookingFlow({
         )}
         <CentreChooser
           service={service}
-          onSelect={({ id }) => updateSelection({ centreId: id, slot: null })}
+          onSelect={({ id }) => updateSelection({ centreId: id, slotId: null })}
         />
       </ScreenLayout>
     );
   }
 
   const footer = (
-    <>
-      <BookingFooter
-        slot={selection.slot}
-        isReschedule={Boolean(appointment)}
-        mutation={bookingMutation}
-        onSubmit={handleSubmit}
-      />
-      {secondaryAction}
-    </>
+    <BookingFooter
+      slot={slot}
+      isReschedule={Boolean(appointment)}
+      mutation={bookingMutation}
+      onSubmit={handleSubmit}
+    />
   );
 
   return (
@@ -131,10 +134,11 @@ export default function BookingFlow({
       <CentreSummaryRow centre={centre} onChange={() => updateSelection({ centreId: null })} />
       <SlotChooser
         centre={centre}
-        selectedSlotId={selection.slot?.id}
+        selectedSlotId={slot?.id}
         currentSlotId={appointment?.slotId}
-        onSelect={(slot) => updateSelection({ slot })}
+        onSelect={(slotId) => updateSelection({ slotId })}
       />
+      {secondaryAction}
     </ScreenLayout>
   );
 }

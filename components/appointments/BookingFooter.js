@@ -8,16 +8,16 @@ import SubmitButton from '../common/SubmitButton';
 
 /** The Book button, which asks first when `slot` is too near to be changed afterwards. */
 export default function BookingFooter({ slot, isReschedule, mutation, onSubmit }) {
-  const [isWarningOpen, setIsWarningOpen] = useState(false);
+  const [warnedSlotId, setWarnedSlotId] = useState(null);
   const verb = isReschedule ? 'Move to' : 'Book';
 
   function handlePress() {
-    if (isInsideChangeDeadline(slot, new Date())) setIsWarningOpen(true);
+    if (isInsideChangeDeadline(slot, new Date())) setWarnedSlotId(slot.id);
     else onSubmit();
   }
 
   function handleConfirm() {
-    setIsWarningOpen(false);
+    setWarnedSlotId(null);
     onSubmit();
   }
 
@@ -36,8 +36,8 @@ export default function BookingFooter({ slot, isReschedule, mutation, onSubmit }
         onPress={handlePress}
       />
       <ConfirmSheet
-        isOpen={isWarningOpen}
-        onClose={() => setIsWarningOpen(false)}
+        isOpen={slot?.id === warnedSlotId}
+        onClose={() => setWarnedSlotId(null)}
         icon="time-outline"
         variant="warning"
         title="This time can't be changed"

@@ -12,7 +12,7 @@ import Skeleton from '../common/Skeleton';
 import DayStrip from './DayStrip';
 import TimeGrid from './TimeGrid';
 
-/** A centre's days and times. `onSelect` receives a slot, or null when the day changes. */
+/** A centre's days and times. `onSelect` receives a slot id, or null when the day changes. */
 export default function SlotChooser({ centre, selectedSlotId, currentSlotId, onSelect }) {
   const slotsQuery = useSlots(centre.id);
   const now = useNow();
@@ -38,11 +38,13 @@ export default function SlotChooser({ centre, selectedSlotId, currentSlotId, onS
     );
   }
 
-  const day = days.find(({ date }) => date === selectedDate) ?? firstOpenDay;
+  // More than one leading full day would push `firstOpenDay` towards or past the screen's edge.
+  const listedDays = days.slice(Math.max(days.indexOf(firstOpenDay) - 1, 0));
+  const day = listedDays.find(({ date }) => date === selectedDate) ?? firstOpenDay;
 
-  function handleSelection(date, slot) {
+  function handleSelection(date, slotId) {
     setSelectedDate(date);
-    onSelect(slot);
+    onSelect(slotId);
   }
 
   return (
@@ -52,7 +54,7 @@ export default function SlotChooser({ centre, selectedSlotId, currentSlotId, onS
         detail={`Centre's time (${day.slots[0].timeZoneLabel})`}
       />
       <DayStrip
-        days={days}
+        days={listedDays}
         selectedDate={day.date}
         onSelect={(date) => handleSelection(date, null)}
       />
@@ -60,7 +62,7 @@ export default function SlotChooser({ centre, selectedSlotId, currentSlotId, onS
         slots={day.slots}
         selectedSlotId={selectedSlotId}
         currentSlotId={currentSlotId}
-        onSelect={(slot) => handleSelection(day.date, slot)}
+        onSelect={(slot) => handleSelection(day.date, slot.id)}
       />
     </>
   );

@@ -3,8 +3,9 @@ import { ROUTES } from '../../constants/routes';
 import { useSlots } from '../../hooks/useCentres';
 import { useHome } from '../../hooks/useHome';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { formatVisitTime } from '../../utils/appointments';
 import { getBookingOption } from '../../utils/centres';
-import { DATE_FORMATS, formatCentreTime, hasPassed } from '../../utils/dates';
+import { isBookable } from '../../utils/slots';
 import Footnote from '../common/Footnote';
 import Notice from '../common/Notice';
 import SubmitButton from '../common/SubmitButton';
@@ -13,12 +14,9 @@ function NextAvailability({ centreId, now }) {
   const slots = useSlots(centreId).data;
   if (!slots) return null;
 
-  const slot = slots.find(
-    ({ startsAt, booked, capacity }) => booked < capacity && !hasPassed(startsAt, now),
-  );
+  const slot = slots.find((item) => isBookable(item, now));
   if (!slot) return <Footnote text="No open times. Call the centre to ask." />;
-  const startTime = formatCentreTime(slot.startsAt, DATE_FORMATS.weekdayTime);
-  return <Footnote text={`Earliest: ${startTime} ${slot.timeZoneLabel}`} />;
+  return <Footnote text={`Earliest: ${formatVisitTime(slot)}`} />;
 }
 
 /** The booking button, or the reason why this client cannot book at `centre`. */

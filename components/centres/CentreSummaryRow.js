@@ -7,7 +7,6 @@ import ListRow from '../common/ListRow';
 import RowGroup from '../common/RowGroup';
 import TextButton from '../common/TextButton';
 
-/** The chosen centre in a card of its own, with a Change button when `onChange` is given. */
 export default function CentreSummaryRow({ centre, onChange }) {
   const origin = useSearchOrigin();
   const now = useNow();
@@ -21,9 +20,7 @@ export default function CentreSummaryRow({ centre, onChange }) {
         title={centre.name}
         subtitle={joinDetails(distance, getOpeningStatus(centre, now).label)}
         trailing={
-          onChange && (
-            <TextButton label="Change" accessibilityLabel="Change centre" onPress={onChange} />
-          )
+          <TextButton label="Change" accessibilityLabel="Change centre" onPress={onChange} />
         }
       />
     </RowGroup>

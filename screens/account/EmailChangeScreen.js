@@ -9,7 +9,7 @@ import Notice from '../../components/common/Notice';
 import PageIntro from '../../components/common/PageIntro';
 import ScreenLayout from '../../components/common/ScreenLayout';
 import SubmitButton from '../../components/common/SubmitButton';
-import { useRequestEmailChange, useVerifyEmailChange } from '../../hooks/useProfile';
+import { useProfile, useRequestEmailChange, useVerifyEmailChange } from '../../hooks/useProfile';
 import { showSuccessToast } from '../../services/feedback';
 import { emailFormSchema } from '../../utils/emailForm';
 
@@ -19,11 +19,13 @@ export default function EmailChangeScreen({ navigation }) {
   const [unverifiedEmail, setUnverifiedEmail] = useState(null);
   const form = useForm({ resolver: zodResolver(emailFormSchema), defaultValues: { email: '' } });
 
+  // The profile also shows a change whose reply was lost, when its code can no longer be retried.
+  const isEmailChanged = useProfile().data?.email === unverifiedEmail;
   useEffect(() => {
-    if (!verification.isSuccess) return;
+    if (!isEmailChanged) return;
     showSuccessToast('Your email is changed');
     navigation.goBack();
-  }, [verification.isSuccess, navigation]);
+  }, [isEmailChanged, navigation]);
 
   const handleSubmit = form.handleSubmit(({ email }) => {
     if (codeRequest.isPending) return;

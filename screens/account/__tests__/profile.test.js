@@ -86,11 +86,16 @@ describe('profile', () => {
 });
 
 describe('email change', () => {
-  async function changeEmail() {
+  async function requestCode() {
     await renderApp({ routeName: ROUTES.EDIT_PROFILE });
     await pressButton('Change email');
     await fillField('New email address', 'Ana@Example.org');
     await pressButton('Send a code');
+    await screen.findByText('Check your email');
+  }
+
+  async function changeEmail() {
+    await requestCode();
     await fillField('6-digit code', '123456');
   }
 
@@ -99,6 +104,16 @@ describe('email change', () => {
 
     await screen.findByRole('heading', { name: 'Profile' });
     expect(screen.getByText('ana@example.org')).toBeOnTheScreen();
+  });
+
+  it('confirms a change that succeeded but whose reply was lost', async () => {
+    fakeApi.setResponse('POST', '/me/email-change/verify', { status: 504, body: {} });
+    await requestCode();
+    fakeApi.store.client.email = 'ana@example.org';
+
+    await fillField('6-digit code', '123456');
+
+    expect(await screen.findByText('Your email is changed')).toBeOnTheScreen();
   });
 
   it('explains an address that is in use', async () => {

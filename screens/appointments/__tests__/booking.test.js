@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { ROUTES } from '../../../constants/routes';
 import { createId, getInstantFromNow } from '../../../dev/fake-api/fixtureValues';
-import { createAppointmentTimes } from '../../../dev/fake-api/routes/appointments';
+import { createAppointmentTimes, createFixtures } from '../../../dev/fake-api/routes/appointments';
 import {
   createProblemResponse,
   fakeApi,
@@ -13,6 +13,9 @@ import {
 } from '../../../test/renderApp';
 
 const CENTRE_ID = createId(30);
+const FIRST_SLOT_ID = createId(1000);
+const SLOTS_PER_DAY = 5;
+const GATEWAY_TIMEOUT = { status: 504, body: {} };
 
 function renderSlotPicker(params = { centreId: CENTRE_ID }) {
   return renderApp({ routeName: ROUTES.SLOT_PICKER, params });
@@ -20,6 +23,10 @@ function renderSlotPicker(params = { centreId: CENTRE_ID }) {
 
 async function selectOption(name) {
   await user.press(await screen.findByRole('radio', { name }));
+}
+
+function fillSlots(slots) {
+  for (const slot of slots) slot.booked = slot.capacity;
 }
 
 function listBookings() {
@@ -40,7 +47,7 @@ describe('without an upcoming appointment', () => {
     await pressButton(/^Book .* at 8:00 AM$/);
 
     await screen.findByText('Remind me by');
-    expect(listBookings()).toEqual([{ slotId: createId(1000), service: 'installation' }]);
+    expect(listBookings()).toEqual([{ slotId: FIRST_SLOT_ID, service: 'installation' }]);
   });
 
   it('books the service that an installed client chooses', async () => {
@@ -75,6 +82,36 @@ describe('without an upcoming appointment', () => {
 
     await screen.findByText(/Something went wrong/);
     expect(screen.getByRole('radio', { name: '8:00 AM' })).toBeChecked();
+  });
+
+  it('opens the appointment when the booking succeeded but its reply was lost', async () => {
+    fakeApi.setResponse('POST', '/appointments', GATEWAY_TIMEOUT);
+    await renderSlotPicker();
+    await selectOption('8:00 AM');
+    fakeApi.store.appointments = [{ ...createFixtures().appointments[0], slotId: FIRST_SLOT_ID }];
+
+    await pressButton(/^Book .* at 8:00 AM$/);
+
+    expect(await screen.findByText('Remind me by')).toBeOnTheScreen();
+  });
+
+  it('deselects a time that a refetch reports as full', async () => {
+    fakeApi.setResponse('POST', '/appointments', GATEWAY_TIMEOUT);
+    await renderSlotPicker();
+    await selectOption('8:00 AM');
+    fillSlots(fakeApi.store.slots.slice(0, 1));
+
+    await pressButton(/^Book .* at 8:00 AM$/);
+
+    expect(await screen.findByRole('button', { name: 'Select a time' })).toBeDisabled();
+  });
+
+  it('lists at most one full day before the first open day', async () => {
+    fillSlots(fakeApi.store.slots.slice(0, 3 * SLOTS_PER_DAY));
+
+    await renderSlotPicker();
+
+    expect(await screen.findAllByRole('radio', { name: /, full$/ })).toHaveLength(1);
   });
 
   it('warns before booking inside 24 hours', async () => {
@@ -116,6 +153,18 @@ describe('with an upcoming appointment', () => {
 
     expect(await screen.findByText(/^\w+, 1:00 PM EST$/)).toBeOnTheScreen();
     expect(listBookings()).toEqual([]);
+  });
+
+  it('confirms a reschedule that succeeded but whose reply was lost', async () => {
+    const [appointment] = fakeApi.store.appointments;
+    fakeApi.setResponse('POST', `/appointments/${appointment.id}/reschedule`, GATEWAY_TIMEOUT);
+    await renderSlotPicker();
+    await selectOption('8:00 AM');
+    appointment.slotId = FIRST_SLOT_ID;
+
+    await pressButton(/^Move to /);
+
+    expect(await screen.findByText('Your visit is moved')).toBeOnTheScreen();
   });
 
   it("shows the centre's phone number once changes have closed", async () => {
