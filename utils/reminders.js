@@ -18,16 +18,14 @@ export function canScheduleReminder({ status, startsAt }, now) {
 
 /** Explains settings under which no further reminder will be sent. Otherwise returns null. */
 export function getReminderWarning({ startsAt, reminderChannels, reminderLeads }, now) {
-  if (reminderChannels.length === 0)
+  if (reminderChannels.length === 0) {
     return "Reminders are off, so we won't remind you of this visit.";
+  }
   if (reminderLeads.some((leadMinutes) => isLeadInFuture(startsAt, leadMinutes, now))) return null;
   return 'Your visit is less than a day away. Turn on the 2-hour reminder to hear from us before it.';
 }
 
-/** Explains why `channel` cannot reach the client yet. Otherwise returns null. */
-export function getChannelWarning({ reminderChannels, reminderPhone, isSmsStopped }, channel) {
-  const needsPhone = channel !== 'email' && reminderChannels.includes(channel);
-  if (needsPhone && !reminderPhone) return 'Starts once you submit your enrolment';
-  if (channel === 'sms' && isSmsStopped) return 'Texts are stopped. Reply START to our last text.';
-  return null;
+/** Whether a chosen channel needs a phone number that the client has not given. */
+export function isReminderPhoneMissing({ reminderChannels, reminderPhone }) {
+  return !reminderPhone && reminderChannels.some((channel) => channel !== 'email');
 }

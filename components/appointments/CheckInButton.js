@@ -1,6 +1,6 @@
 import { useCheckIn } from '../../hooks/useAppointments';
 import { playSuccessHaptic } from '../../services/feedback';
-import { countDaysUntil, formatCentreTime, hasPassed } from '../../utils/dates';
+import { countDaysUntil, DATE_FORMATS, formatCentreTime, hasPassed } from '../../utils/dates';
 import Button from '../common/Button';
 import ErrorNotice from '../common/ErrorNotice';
 import SubmitButton from '../common/SubmitButton';
@@ -11,8 +11,7 @@ export default function CheckInButton({ appointment, now, onCheckedIn }) {
   const { id, checkInOpensAt } = appointment;
 
   if (!hasPassed(checkInOpensAt, now)) {
-    const format =
-      countDaysUntil(checkInOpensAt, now) === 0 ? '[at] h:mm\u00A0A' : 'MMM D, h:mm\u00A0A';
+    const format = countDaysUntil(checkInOpensAt, now) === 0 ? '[at] h:mm A' : DATE_FORMATS.weekday;
     return (
       <Button label={`Check-in opens ${formatCentreTime(checkInOpensAt, format)}`} isDisabled />
     );

@@ -10,7 +10,7 @@ import PageIntro from '../common/PageIntro';
 import Tag from '../common/Tag';
 import VisitPass from './VisitPass';
 
-// Below this window height, the title and a full-size QR code push the digits off the screen.
+// Below this window height, the headings and a full-size QR code push the digits off the screen.
 const MIN_FULL_LAYOUT_HEIGHT = 720;
 
 export default function CheckInCode({ appointment, now }) {
@@ -18,15 +18,18 @@ export default function CheckInCode({ appointment, now }) {
   const { checkInCode, checkedInAt } = appointment;
   const codeLabel = `Check-in code ${spellCode(checkInCode)}`;
   useAnnouncement(`You're checked in. ${codeLabel}`);
+  const statusTag = (
+    <Tag
+      label={`Checked in at ${formatCentreTime(checkedInAt, DATE_FORMATS.time)}`}
+      variant="success"
+      icon="checkmark-circle"
+      style={styles.tag}
+    />
+  );
 
   return (
     <>
-      <Tag
-        label={`Checked in at ${formatCentreTime(checkedInAt, DATE_FORMATS.time)}`}
-        variant="success"
-        icon="checkmark-circle"
-        style={styles.tag}
-      />
+      {!isCompact && statusTag}
       {!isCompact && <PageIntro title="Show this at the desk" isCentered />}
       <VisitPass appointment={appointment} now={now}>
         <View accessible role="img" aria-label="Check-in QR code" style={styles.quietZone}>
@@ -36,6 +39,7 @@ export default function CheckInCode({ appointment, now }) {
           {formatCode(checkInCode)}
         </AppText>
       </VisitPass>
+      {isCompact && statusTag}
       <Notice message="Have this code, your licence and your vehicle keys ready for the desk." />
     </>
   );

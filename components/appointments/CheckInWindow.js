@@ -3,6 +3,7 @@ import { DATE_FORMATS, formatCentreTime, formatTimeUntil } from '../../utils/dat
 import AppText from '../common/AppText';
 import IconTile from '../common/IconTile';
 import PhaseNotice from './PhaseNotice';
+import VisitChecklist from './VisitChecklist';
 import VisitPass from './VisitPass';
 
 function describeWindow(phase, { checkInOpensAt, endsAt }, now) {
@@ -27,7 +28,7 @@ function describeWindow(phase, { checkInOpensAt, endsAt }, now) {
     icon: 'time-outline',
     variant: 'info',
     title: `Check-in opens in ${formatTimeUntil(checkInOpensAt, now)}`,
-    message: 'Come back from an hour before your visit to get your code for the desk.',
+    message: `You can get your code for the desk from ${formatCentreTime(checkInOpensAt, DATE_FORMATS.time)}, an hour before your visit.`,
   };
 }
 
@@ -46,6 +47,7 @@ export default function CheckInWindow({ appointment, now }) {
         <AppText isCentered>{message}</AppText>
       </VisitPass>
       <PhaseNotice phase={phase} centre={appointment.centre} />
+      {phase !== 'ended' && <VisitChecklist appointment={appointment} />}
     </>
   );
 }

@@ -1,10 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
+import { ROUTES } from '../../constants/routes';
 import { useSaveReminderSettings } from '../../hooks/useAppointments';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useNow } from '../../hooks/useNow';
 import { useProgramSettings } from '../../hooks/useProgramSettings';
 import { COLORS, SPACING, VARIANTS } from '../../styles/tokens';
-import { getChannelWarning, getReminderWarning, REMINDER_LEADS } from '../../utils/reminders';
+import { formatPhoneNumber } from '../../utils/phoneNumbers';
+import { getReminderWarning, isReminderPhoneMissing, REMINDER_LEADS } from '../../utils/reminders';
 import ErrorNotice from '../common/ErrorNotice';
 import Icon from '../common/Icon';
 import Notice from '../common/Notice';
@@ -19,12 +22,24 @@ const CHANNELS = {
   voice: { title: 'Phone call', icon: 'call-outline' },
 };
 
+function getSubtitleProps({ reminderPhone, isSmsStopped }, channel) {
+  if (channel === 'email' || !reminderPhone) return {};
+  if (channel === 'sms' && isSmsStopped) {
+    return {
+      subtitle: 'Texts are stopped. Reply START to our last text.',
+      subtitleColor: VARIANTS.warning.color,
+    };
+  }
+  return { subtitle: formatPhoneNumber(reminderPhone) };
+}
+
 function toggleItem(items, item) {
   return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
 }
 
 /** Saves each change at once. A failed save restores the stored settings and says why. */
 export default function ReminderSettings({ appointment }) {
+  const navigation = useNavigation();
   const now = useNow();
   const isOffline = useIsOffline();
   const offeredChannels =
@@ -70,8 +85,7 @@ export default function ReminderSettings({ appointment }) {
             key={channel}
             leading={<Icon name={CHANNELS[channel].icon} size={22} color={COLORS.textSecondary} />}
             title={CHANNELS[channel].title}
-            subtitle={getChannelWarning(displayedAppointment, channel)}
-            subtitleColor={VARIANTS.warning.color}
+            {...getSubtitleProps(appointment, channel)}
             isOn={reminderChannels.includes(channel)}
             isDisabled={isOffline}
             onChange={() =>
@@ -82,6 +96,14 @@ export default function ReminderSettings({ appointment }) {
         {reminderChannels.length > 0 && <ChipRow chips={leadChips} style={styles.leads} />}
       </RowGroup>
       <ErrorNotice error={saveMutation.error} />
+      {isReminderPhoneMissing(displayedAppointment) && (
+        <Notice
+          variant="warning"
+          message="We need your mobile number to text or call you."
+          actionLabel="Add your number"
+          onAction={() => navigation.navigate(ROUTES.EDIT_PROFILE)}
+        />
+      )}
       {warning && <Notice variant="warning" icon="notifications-off" message={warning} />}
     </>
   );

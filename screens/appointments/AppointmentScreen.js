@@ -2,9 +2,9 @@ import AppointmentDetails from '../../components/appointments/AppointmentDetails
 import AppointmentList from '../../components/appointments/AppointmentList';
 import BookVisitButton from '../../components/appointments/BookVisitButton';
 import CheckInButton from '../../components/appointments/CheckInButton';
+import EnrolmentNotice from '../../components/appointments/EnrolmentNotice';
 import NoAppointmentCard from '../../components/appointments/NoAppointmentCard';
 import Button from '../../components/common/Button';
-import Notice from '../../components/common/Notice';
 import QueryView from '../../components/common/QueryView';
 import ScreenLayout from '../../components/common/ScreenLayout';
 import Skeleton from '../../components/common/Skeleton';
@@ -42,13 +42,7 @@ export default function AppointmentScreen({ navigation, route }) {
 
   return (
     <ScreenLayout title="Appointment" isRefreshable footer={renderFooter()}>
-      {isShowingUpcoming && clientState === 'prospect' && (
-        <Notice
-          message="Your time is held. Submit your enrolment before the visit."
-          actionLabel="Continue enrolment"
-          onAction={() => navigation.popTo(ROUTES.ENROLMENT)}
-        />
-      )}
+      {isShowingUpcoming && clientState === 'prospect' && <EnrolmentNotice />}
       <QueryView
         query={appointmentQuery}
         subject="your appointment"

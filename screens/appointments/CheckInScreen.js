@@ -2,6 +2,7 @@ import BookVisitButton from '../../components/appointments/BookVisitButton';
 import CheckInButton from '../../components/appointments/CheckInButton';
 import CheckInCode from '../../components/appointments/CheckInCode';
 import CheckInWindow from '../../components/appointments/CheckInWindow';
+import EnrolmentNotice from '../../components/appointments/EnrolmentNotice';
 import NoAppointmentCard from '../../components/appointments/NoAppointmentCard';
 import Button from '../../components/common/Button';
 import QueryFallback from '../../components/common/QueryFallback';
@@ -21,6 +22,7 @@ export default function CheckInScreen({ navigation }) {
   const appointments = appointmentsQuery.data;
   const appointment = appointments && findCheckInAppointment(appointments, now);
   const isCheckedIn = appointment?.status === 'checked_in';
+  const hasUpcomingVisit = Boolean(appointment) && isUpcoming(appointment, now);
 
   function renderContent() {
     if (!appointments) {
@@ -34,9 +36,7 @@ export default function CheckInScreen({ navigation }) {
 
   function renderFooter() {
     if (isCheckedIn) return <Button label="Done" onPress={() => navigation.goBack()} />;
-    if (appointment && isUpcoming(appointment, now)) {
-      return <CheckInButton appointment={appointment} now={now} />;
-    }
+    if (hasUpcomingVisit) return <CheckInButton appointment={appointment} now={now} />;
     if (!appointments || !OPEN_STATES.includes(clientState)) return null;
     return <BookVisitButton clientState={clientState} centreId={appointment?.centre.id} />;
   }
@@ -47,6 +47,7 @@ export default function CheckInScreen({ navigation }) {
       header={<ScreenHeader title="Check-in" hasCloseButton />}
       footer={renderFooter()}
     >
+      {hasUpcomingVisit && clientState === 'prospect' && <EnrolmentNotice />}
       {renderContent()}
     </ScreenLayout>
   );

@@ -111,6 +111,15 @@ describe('reminders', () => {
     expect(screen.queryByRole('switch', { name: 'Phone call' })).toBeNull();
   });
 
+  it('opens the profile when a chosen channel has no phone number', async () => {
+    updateAppointment({ reminderChannels: ['sms'], reminderPhone: null });
+    await renderAppointment();
+
+    await pressButton(/Add your number/);
+
+    expect(await screen.findByLabelText('Mobile number')).toBeOnTheScreen();
+  });
+
   it('says that texts are stopped', async () => {
     updateAppointment({ isSmsStopped: true });
 
@@ -132,6 +141,15 @@ describe('check-in', () => {
     await renderApp({ routeName: ROUTES.CHECK_IN });
 
     expect(await screen.findByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
+  });
+
+  it('tells a prospect that installation needs a submitted enrolment', async () => {
+    fakeApi.store.client.state = 'prospect';
+    setMinutesUntilStart(30);
+
+    await renderApp({ routeName: ROUTES.CHECK_IN });
+
+    expect(await screen.findByText(/until you submit your enrolment/)).toBeOnTheScreen();
   });
 
   it('is disabled offline', async () => {

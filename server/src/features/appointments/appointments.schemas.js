@@ -32,7 +32,7 @@ export const appointmentSchema = z
     reminderPhone: z
       .string()
       .nullable()
-      .meta({ description: "The client's number, which a prospect has only after submission." }),
+      .meta({ description: "The client's number. Null until the draft or profile has one." }),
     isSmsStopped: z.boolean().meta({ description: 'Whether reminderPhone has replied STOP.' }),
     centre: z.object({
       id: idSchema,
