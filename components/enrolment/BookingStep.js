@@ -3,6 +3,7 @@ import { ROUTES } from '../../constants/routes';
 import { useUpcomingAppointment } from '../../hooks/useAppointments';
 import AppointmentCard from '../appointments/AppointmentCard';
 import BookingFlow from '../appointments/BookingFlow';
+import VisitChecklist from '../appointments/VisitChecklist';
 import Button from '../common/Button';
 import ListRow from '../common/ListRow';
 import QueryView from '../common/QueryView';
@@ -25,6 +26,7 @@ function BookedVisit({ appointment }) {
           onPress={() => navigation.navigate(ROUTES.APPOINTMENT, { appointmentId: appointment.id })}
         />
       </RowGroup>
+      <VisitChecklist appointment={appointment} />
     </>
   );
 }
@@ -36,7 +38,11 @@ export default function BookingStep({ header, onContinue }) {
     return (
       <BookingFlow
         header={header}
-        intro={<StepIntro stepNumber={5} title="Book your installation" />}
+        intro={
+          <StepIntro stepNumber={5} title="Book your installation">
+            Choose a centre, then a time.
+          </StepIntro>
+        }
         onBooked={onContinue}
         secondaryAction={<TextButton label="Do this later" onPress={onContinue} />}
       />

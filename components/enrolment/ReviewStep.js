@@ -1,5 +1,6 @@
 import { ENROLMENT_STEPS, LAST_STEP } from '../../constants/enrolmentSteps';
 import { ROUTES } from '../../constants/routes';
+import { useDocumentUploads } from '../../context/DocumentUploadContext';
 import { useEnrolmentDraft } from '../../context/EnrolmentDraftContext';
 import { useUpcomingAppointment } from '../../hooks/useAppointments';
 import { useDocuments } from '../../hooks/useDocuments';
@@ -19,8 +20,9 @@ import StepIntro from './StepIntro';
 import StepSummaries from './StepSummaries';
 
 function describeRemainingSteps(stepCount) {
-  if (stepCount === 0)
+  if (stepCount === 0) {
     return 'After this, only staff can change your name, date of birth or licence number.';
+  }
   return `${stepCount === 1 ? 'One thing' : `${stepCount} things`} left before you can submit.`;
 }
 
@@ -31,12 +33,15 @@ function handleSubmitted() {
 
 export default function ReviewStep({ header, settings, onOpenStep }) {
   const draft = useEnrolmentDraft().draftQuery.data;
+  const { uploads } = useDocumentUploads();
   const queries = [useDocuments(), useUpcomingAppointment()];
   const submission = useSubmitEnrolment(handleSubmitted);
 
   const [documents, appointment] = queries.map((query) => query.data);
   const isLoaded = documents !== undefined && appointment !== undefined;
-  const review = isLoaded ? reviewEnrolment({ draft, documents, appointment, settings }) : null;
+  const review = isLoaded
+    ? reviewEnrolment({ draft, documents, uploads, appointment, settings })
+    : null;
   const remainingCount = review?.incompleteSummaries.length;
   const blockingStep = review?.incompleteSummaries[0]?.step;
 

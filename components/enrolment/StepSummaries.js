@@ -28,30 +28,36 @@ function CompleteStepRow({ step, text, onOpenStep }) {
   );
 }
 
-function IncompleteStepCard({ step, text, isNext, onOpenStep }) {
-  const { label, icon, actionLabel } = ENROLMENT_STEPS[step];
+function IncompleteStepRow({ step, text, onPress }) {
+  const { label, icon } = ENROLMENT_STEPS[step];
+
+  return (
+    <ListRow
+      icon={icon}
+      variant="danger"
+      title={label}
+      subtitle={text}
+      subtitleColor={COLORS.danger}
+      onPress={onPress}
+    />
+  );
+}
+
+function NextStepCard({ step, text, onOpenStep }) {
+  const { label, actionLabel } = ENROLMENT_STEPS[step];
 
   return (
     <Card role="group" aria-label={`${label}, not finished`} style={styles.incompleteCard}>
-      <ListRow
-        icon={icon}
-        variant="danger"
-        title={label}
-        subtitle={text}
-        subtitleColor={COLORS.danger}
-      />
-      <Button
-        label={actionLabel}
-        variant={isNext ? 'primary' : 'secondary'}
-        isCompact
-        onPress={() => onOpenStep(step)}
-      />
+      <IncompleteStepRow step={step} text={text} />
+      <Button label={actionLabel} isCompact onPress={() => onOpenStep(step)} />
     </Card>
   );
 }
 
-/** The complete steps in one card, then a highlighted card for each incomplete step. */
+/** The complete steps in one card, the first incomplete step highlighted, then the others. */
 export default function StepSummaries({ completeSummaries, incompleteSummaries, onOpenStep }) {
+  const [nextSummary, ...laterSummaries] = incompleteSummaries;
+
   return (
     <>
       {completeSummaries.length > 0 && (
@@ -61,14 +67,19 @@ export default function StepSummaries({ completeSummaries, incompleteSummaries, 
           ))}
         </RowGroup>
       )}
-      {incompleteSummaries.map((summary, index) => (
-        <IncompleteStepCard
-          key={summary.step}
-          {...summary}
-          isNext={index === 0}
-          onOpenStep={onOpenStep}
-        />
-      ))}
+      {nextSummary && <NextStepCard {...nextSummary} onOpenStep={onOpenStep} />}
+      {laterSummaries.length > 0 && (
+        <RowGroup>
+          {laterSummaries.map(({ step, text }) => (
+            <IncompleteStepRow
+              key={step}
+              step={step}
+              text={text}
+              onPress={() => onOpenStep(step)}
+            />
+          ))}
+        </RowGroup>
+      )}
     </>
   );
 }

@@ -1,12 +1,14 @@
+import { useDocumentUploads } from '../../context/DocumentUploadContext';
 import { useDocuments } from '../../hooks/useDocuments';
-import { listOutstandingTypes } from '../../utils/enrolmentReview';
+import { listNeededTypes } from '../../utils/enrolmentReview';
 import Button from '../common/Button';
 import ScreenLayout from '../common/ScreenLayout';
 
-/** The frame of a step that is complete once every one of `documentTypes` is uploaded. */
+/** The frame of a step that offers Continue once each of `documentTypes` is sent or uploading. */
 export default function UploadStepLayout({ header, documentTypes, onContinue, children }) {
   const documents = useDocuments().data ?? [];
-  const isComplete = listOutstandingTypes(documents, documentTypes).length === 0;
+  const { uploads } = useDocumentUploads();
+  const isComplete = listNeededTypes(documentTypes, { documents, uploads }).length === 0;
 
   return (
     <ScreenLayout

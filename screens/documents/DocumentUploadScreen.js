@@ -13,6 +13,7 @@ import { DOCUMENT_TYPES } from '../../constants/documentTypes';
 import { useDocumentUploads } from '../../context/DocumentUploadContext';
 import { useDocumentPicker } from '../../hooks/useDocumentPicker';
 import { useDocuments } from '../../hooks/useDocuments';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { useProgramSettings } from '../../hooks/useProgramSettings';
 import { getMaxPageCount, PDF_MIME_TYPE } from '../../utils/documents';
 
@@ -25,6 +26,7 @@ function getUploadLabel(files) {
 
 function UploadForm({ type, replacesId, initialFiles, limits }) {
   const navigation = useNavigation();
+  const isOffline = useIsOffline();
   const { startUpload } = useDocumentUploads();
   const [files, setFiles] = useState(initialFiles);
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -64,6 +66,13 @@ function UploadForm({ type, replacesId, initialFiles, limits }) {
     <ScreenLayout title={TITLE} footer={footer}>
       <PageIntro title={label}>{hint}</PageIntro>
       {rejectReason && <Notice variant="warning" message={`Last time: ${rejectReason}`} />}
+      {isOffline && !hasFiles && (
+        <Notice
+          variant="neutral"
+          icon="cloud-offline"
+          message="You'll need to reconnect before you can upload."
+        />
+      )}
       <FileSelection
         files={files}
         picker={picker}

@@ -131,6 +131,14 @@ describe('choosing files', () => {
     expect(await screen.findByText('2 of 5 approved')).toBeOnTheScreen();
   });
 
+  it('says that uploading needs a connection before a file is chosen', async () => {
+    await renderUploadScreen();
+
+    setNetworkState(OFFLINE);
+
+    expect(await screen.findByText(/reconnect before you can upload/)).toBeOnTheScreen();
+  });
+
   it('disables the upload while offline', async () => {
     await renderUploadScreen();
     await pressButton(/Browse files/);

@@ -113,6 +113,26 @@ describe('review', () => {
     expect(await screen.findByText('Still needed: insurance')).toBeOnTheScreen();
   });
 
+  it('names the answers that are missing or invalid', async () => {
+    Object.assign(fakeApi.store.enrolmentDraft.answersJson, { plate: undefined, vin: '1HG' });
+
+    await openWizard('review');
+
+    expect(await screen.findByText('Add or fix: plate, VIN')).toBeOnTheScreen();
+  });
+
+  it('reports a document that is still uploading', async () => {
+    fakeApi.store.documents = fakeApi.store.documents.filter(({ type }) => type !== 'id_back');
+    fakeApi.setResponse('POST', '/documents', new Promise(() => {}));
+    await openWizard('review');
+    await pressButton('Scan your ID');
+
+    await pressButton('Take photo of ID back');
+    await pressButton('Continue');
+
+    expect(await screen.findByText(/^Still uploading/)).toBeOnTheScreen();
+  });
+
   it('submits an edit that was made from the review', async () => {
     await openWizard('review');
 
