@@ -195,7 +195,7 @@ components:
           type:
             - string
             - "null"
-          description: The client's number, which a prospect has only after submission.
+          description: The client's number. Null until the draft or profile has one.
         isSmsStopped:
           type: boolean
           description: Whether reminderPhone has replied STOP.
@@ -2225,7 +2225,7 @@ components:
           type:
             - string
             - "null"
-          description: The client's number, which a prospect has only after submission.
+          description: The client's number. Null until the draft or profile has one.
         isSmsStopped:
           type: boolean
           description: Whether reminderPhone has replied STOP.

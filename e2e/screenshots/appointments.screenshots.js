@@ -50,9 +50,29 @@ test('appointment, booked', async ({ app, page, captureScreen }) => {
   await captureScreen('appointment-offline', { isFullLength: true });
 });
 
+test('appointment, calendar denied', async ({ app, page, sample, captureScreen }) => {
+  page.on('dialog', (dialog) => dialog.dismiss());
+  await openTile(app, await createClientWithVisit(sample, { days: 4 }), 'Visit');
+  await app.pressButton('Add to calendar');
+  await expect(app.getText('Open Settings')).toBeVisible();
+  await captureScreen('appointment-calendar-denied');
+});
+
+test('appointment, prospect without a phone number', async ({
+  app,
+  page,
+  sample,
+  captureScreen,
+}) => {
+  const client = await createClientWithVisit(sample, { days: 4 }, { state: 'prospect' });
+  await openTile(app, client, 'Visit');
+  await page.getByRole('switch', { name: 'Text message' }).click();
+  await expect(app.getText('Add your number')).toBeVisible();
+  await captureScreen('appointment-prospect', { isFullLength: true });
+});
+
 const VISIT_STATES = {
   'changes-closed': [{ hours: 8 }, { phone: '+17035550199' }],
-  prospect: [{ days: 4 }, { state: 'prospect' }],
   missed: [{ days: -2 }, { status: 'no_show' }],
   cancelled: [{ days: 3 }, { status: 'cancelled' }],
   completed: [{ days: -40 }, { status: 'completed', state: 'closed' }],

@@ -1,3 +1,4 @@
+import { addDuration } from '../../server/src/utils/dates.js';
 import { createCentre } from '../../server/test/factories/centres.js';
 import { createClient } from '../../server/test/factories/clients.js';
 import { denyLocation, grantLocation } from '../support/location.js';
@@ -82,6 +83,34 @@ test('centres, no position available', async ({ app, context, captureScreen }) =
   await openCentresAs(app, 'installed');
   await expect(app.getText('Find me again')).toBeVisible();
   await captureScreen('centres-position-unavailable');
+});
+
+test('centres, map tiles failed', async ({ app, page, captureScreen }) => {
+  await page.route('**/mapTile*', (route) => route.abort());
+  await grantLocation(page, ARLINGTON);
+  await openCentresAs(app, 'installed');
+  await expect(app.getText('Reload the map')).toBeVisible();
+  await captureScreen('centres-map-failed');
+});
+
+test('centres, details of an unlisted centre without data', async ({
+  app,
+  page,
+  server,
+  captureQueryStates,
+}) => {
+  const centre = await createCentre({ name: 'Aldie' });
+  await denyLocation(page);
+  await captureQueryStates('centres-details', `/centres/${centre.id}`, async () => {
+    await openCentresAs(app, 'installed');
+    await openCentre(page, 'Aldie');
+    await page.route(`${server.apiUrl}/centres`, (route) => route.fulfill({ json: { items: [] } }));
+    // Reconnecting refetches the list once it is stale.
+    await app.setOffline(true);
+    await page.clock.setSystemTime(addDuration(new Date(), { minutes: 1 }));
+    await app.setOffline(false);
+    await expect(app.getText('Opening hours')).toBeHidden();
+  });
 });
 
 test('centres, empty', async ({ app, page, server, captureScreen }) => {

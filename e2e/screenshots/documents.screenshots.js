@@ -72,6 +72,9 @@ test('documents, choosing files', async ({ page, app, sample, captureScreen }) =
   await captureScreen('documents-empty');
   await getDocumentRow(page, 'Court order or DMV notice', 'Missing').click();
   await captureScreen('documents-upload', { isFullLength: true });
+  await app.setOffline(true);
+  await captureScreen('documents-upload-offline');
+  await app.setOffline(false);
 
   await denyCamera(page);
   await app.getText('Take photo').click();

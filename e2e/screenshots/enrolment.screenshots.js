@@ -45,11 +45,23 @@ test('enrolment, new prospect', async ({ app, sample, captureScreen }) => {
   await captureScreen('enrolment-step-list');
 });
 
-test('enrolment, slot missing', async ({ app, sample, captureScreen }) => {
+test('enrolment, slot missing', async ({ app, page, sample, captureScreen }) => {
   await openWizard(app, await createProspectAtBooking(sample));
   await app.pressButton('Do this later');
   await expect(app.getButton('Choose a time')).toBeVisible();
   await captureScreen('enrolment-review-slot-missing', FULL_LENGTH);
+
+  await app.pressButton('Choose a time');
+  await app.pressButton(/^Arlington Central, 2200/);
+  await page
+    .getByRole('radio', { name: /day, \w+ \d+$/ })
+    .nth(2)
+    .click();
+  await page
+    .getByRole('radio', { name: /[AP]M$/ })
+    .last()
+    .click();
+  await captureScreen('enrolment-5-slots', FULL_LENGTH);
 });
 
 test('enrolment, ready to submit', async ({ app, server, sample, captureScreen }) => {

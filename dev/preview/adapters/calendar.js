@@ -8,9 +8,11 @@ function escapeText(text) {
   return text.replace(/[\\,;]/g, '\\$&');
 }
 
-/** Downloads an iCalendar file in place of the phone's event form. */
+/** A browser dialog replaces the permission prompt, and an iCalendar file the event form. */
 export const calendar = {
   async addEvent({ title, startDate, endDate, location, notes }) {
+    if (!window.confirm('Allow Pacewell to add to your calendar?')) return 'denied';
+
     const lines = [
       'BEGIN:VCALENDAR',
       'VERSION:2.0',
