@@ -46,7 +46,7 @@ const PAST_DUE_CENTS_SQL = `
   WHERE client_id = $1 AND due_date < ($2::timestamptz AT TIME ZONE settings.time_zone)::date`;
 
 // Home is the most requested route, so it takes one round trip. CASE skips irrelevant subqueries.
-const HOME_SQL = `
+export const HOME_SQL = `
   SELECT clients.id, state, first_name, last_name, email,
     balance_cents, next_due_date, compliance, currency, required_document_types,
     (SELECT next_run_date FROM autopay WHERE client_id = $1) AS autopay_run_date,

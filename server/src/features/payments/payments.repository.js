@@ -64,15 +64,15 @@ export function findPendingPayment(database, clientId, purpose) {
   );
 }
 
+export const PAYMENT_HISTORY_SQL = `
+  SELECT ${PAYMENT_COLUMNS}, sequence_number FROM ${PAYMENT_TABLES}
+  WHERE payments.client_id = $1 AND sequence_number < $2 AND purpose = coalesce($3, purpose)
+  ORDER BY sequence_number DESC LIMIT $4`;
+
 /** Newest first. */
 export async function listPayments(database, clientId, { purpose, cursor, limit }) {
-  const rows = await database.queryRows(
-    `SELECT ${PAYMENT_COLUMNS}, sequence_number FROM ${PAYMENT_TABLES}
-     WHERE payments.client_id = $1 AND sequence_number < $2 AND purpose = coalesce($3, purpose)
-     ORDER BY sequence_number DESC LIMIT $4`,
-    [clientId, cursor, purpose, limit + 1],
-  );
-  return createPage(rows, limit);
+  const values = [clientId, cursor, purpose, limit + 1];
+  return createPage(await database.queryRows(PAYMENT_HISTORY_SQL, values), limit);
 }
 
 /** Oldest first. */
