@@ -1,4 +1,3 @@
-import { authenticateSession } from '../features/auth/sessions.service.js';
 import { authenticateStaffKey } from '../features/staffKeys/staffKeys.service.js';
 import { ClientStateError, UnauthorizedError } from './errors.js';
 
@@ -9,12 +8,15 @@ function readBearerToken(request) {
 }
 
 /** Sets `response.locals.client` or `response.locals.staffKey`, by the route's `access`. */
-export function createAuthenticationMiddleware({ access, allowedStates }, database) {
+export function createAuthenticationMiddleware(
+  { access, allowedStates },
+  { database, authenticateSession },
+) {
   return async function authenticateRequest(request, response, next) {
     if (access === 'staff') {
       response.locals.staffKey = await authenticateStaffKey(database, readBearerToken(request));
     } else if (access !== 'public') {
-      const client = await authenticateSession(database, readBearerToken(request));
+      const client = await authenticateSession(readBearerToken(request));
       response.locals.client = client;
       if (allowedStates && !allowedStates.includes(client.state)) {
         throw new ClientStateError(client.state, allowedStates);

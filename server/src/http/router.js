@@ -1,5 +1,6 @@
 import express from 'express';
 import { auditStaffWrite } from '../features/audit/audit.service.js';
+import { createSessionAuthenticator } from '../features/auth/sessions.service.js';
 import { createAuthenticationMiddleware } from './authentication.js';
 import { consumeRateLimit } from './rateLimits.js';
 import { parseInput } from './validation.js';
@@ -71,11 +72,13 @@ function createRequestHandler(route, dependencies) {
 
 /** @param {Route[]} routes */
 export function createRouter(routes, dependencies) {
+  const { database } = dependencies;
+  const authenticateSession = createSessionAuthenticator(database);
   const router = express.Router();
   for (const route of routes) {
-    const middleware = [createAuthenticationMiddleware(route, dependencies.database)];
+    const middleware = [createAuthenticationMiddleware(route, { database, authenticateSession })];
     if (route.access === 'client' && route.method !== 'get') {
-      middleware.push(createWriteLimitMiddleware(dependencies.database));
+      middleware.push(createWriteLimitMiddleware(database));
     }
     if (route.bodyParser) middleware.push(route.bodyParser.middleware);
     else if (route.body) middleware.push(parseJsonBody);

@@ -5,14 +5,17 @@ export async function insertSession(database, { clientId, tokenHash, expiresAt }
   );
 }
 
-export function findActiveSession(database, tokenHash) {
-  return database.queryRow(
-    `SELECT sessions.id, sessions.client_id, sessions.expires_at, clients.state AS client_state,
-       EXISTS (SELECT FROM program_settings) AS is_program_configured
+/** Resolves to the active session of each of `tokenHashes`, or to undefined at its index. */
+export async function findActiveSessions(database, tokenHashes) {
+  // The subquery hides the array's length from the planner, which would otherwise plan every call.
+  const sessions = await database.queryRows(
+    `SELECT sessions.id, sessions.client_id, sessions.token_hash, sessions.expires_at,
+       clients.state AS client_state, EXISTS (SELECT FROM program_settings) AS is_program_configured
      FROM sessions JOIN clients ON clients.id = sessions.client_id
-     WHERE sessions.token_hash = $1 AND sessions.expires_at > $2`,
-    [tokenHash, new Date()],
+     WHERE sessions.token_hash = ANY ((SELECT $1::bytea[])::bytea[]) AND sessions.expires_at > $2`,
+    [tokenHashes, new Date()],
   );
+  return tokenHashes.map((hash) => sessions.find((session) => session.tokenHash.equals(hash)));
 }
 
 export async function updateSessionExpiry(database, sessionId, expiresAt) {
