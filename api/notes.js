@@ -1,3 +1,4 @@
+import { deleteResource } from './deleteResource';
 import { httpClient } from './httpClient';
 
 /** @returns {Promise<import('./schema').NotePage>} */
@@ -16,5 +17,5 @@ export function editNote(noteId, body) {
 }
 
 export function deleteNote(noteId) {
-  return httpClient.delete(`/notes/${noteId}`);
+  return deleteResource(`/notes/${noteId}`);
 }

@@ -1,3 +1,4 @@
+import { deleteResource } from './deleteResource';
 import { httpClient } from './httpClient';
 
 /** @returns {Promise<import('./schema').PaymentMethod[]>} */
@@ -19,5 +20,5 @@ export function setDefaultPaymentMethod(methodId) {
 }
 
 export function removePaymentMethod(methodId) {
-  return httpClient.delete(`/payment-methods/${methodId}`);
+  return deleteResource(`/payment-methods/${methodId}`);
 }

@@ -124,13 +124,23 @@ it('moves the default marker', async () => {
 });
 
 describe('removing a card', () => {
-  it('takes it off the list after confirmation', async () => {
+  it('removes it from the list after confirmation', async () => {
     await requestRemoval('Mastercard ending 4444');
 
     await pressButton('Remove card');
 
     await screen.findByText('Mastercard 4444 removed');
     expect(screen.queryByText('Mastercard •••• 4444')).not.toBeOnTheScreen();
+  });
+
+  it('succeeds when an earlier request removed it', async () => {
+    const path = `/payment-methods/${fakeApi.store.paymentMethods[1].id}`;
+    fakeApi.setResponse('DELETE', path, createProblemResponse(404, 'NOT_FOUND'));
+    await requestRemoval('Mastercard ending 4444');
+
+    await pressButton('Remove card');
+
+    expect(await screen.findByText('Mastercard 4444 removed')).toBeOnTheScreen();
   });
 
   it('offers another card for autopay after the refusal', async () => {

@@ -82,8 +82,22 @@ it('deletes a note after confirmation', async () => {
   expect(screen.queryByText(OWN_NOTE_TEXT)).not.toBeOnTheScreen();
 });
 
-it('offers no edit or delete for a staff note or one past its deadline', async () => {
-  fakeApi.store.notes[0].editDeadlineAt = getInstantFromNow(-1, 'minute');
+it('confirms the deletion of a note that an earlier request deleted', async () => {
+  const path = `/notes/${fakeApi.store.notes[0].id}`;
+  fakeApi.setResponse('DELETE', path, createProblemResponse(404, 'NOT_FOUND'));
+  await openNotes();
+
+  await pressButton(/^Delete note,/);
+  await pressButton('Delete note');
+
+  expect(await screen.findByText('Note deleted')).toBeOnTheScreen();
+});
+
+it.each([
+  ['a staff note', { authorRole: 'staff', editDeadlineAt: null }],
+  ['a note past its deadline', { editDeadlineAt: getInstantFromNow(-1, 'minute') }],
+])('offers no edit or delete for %s', async (description, noteOverrides) => {
+  Object.assign(fakeApi.store.notes[0], noteOverrides);
 
   await openNotes();
 
