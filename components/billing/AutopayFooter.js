@@ -1,31 +1,12 @@
-import { useSaveAutopay } from '../../hooks/useAutopay';
-import { showSuccessToast } from '../../services/feedback';
 import AppText from '../common/AppText';
 import ErrorNotice from '../common/ErrorNotice';
+import Footnote from '../common/Footnote';
 import SubmitButton from '../common/SubmitButton';
 
 const OFFLINE_REASON = 'Reconnect to change autopay.';
 
-function getDisabledReason(draft) {
-  if (!draft.method) return 'Add a card to use autopay.';
-  return draft.isUnsaved ? null : 'Autopay is on. No changes to save.';
-}
-
 /** The consent text is next to the button, so that it is on screen whenever it is accepted. */
-export default function AutopayFooter({ autopay, draft }) {
-  const autopaySave = useSaveAutopay();
-  const disabledReason = getDisabledReason(draft);
-
-  function handleSaved() {
-    draft.clearChanges();
-    showSuccessToast(autopay.enabled ? 'Autopay saved' : 'Autopay turned on');
-  }
-
-  function handleSave() {
-    const input = { enabled: true, methodId: draft.method.id, chargeDay: draft.chargeDay };
-    autopaySave.mutate(input, { onSuccess: handleSaved });
-  }
-
+export default function AutopayFooter({ autopay, draft, mutation, onSave }) {
   if (!draft.enabled) {
     return (
       <SubmitButton
@@ -35,10 +16,12 @@ export default function AutopayFooter({ autopay, draft }) {
       />
     );
   }
+  if (!draft.isUnsaved) return <Footnote icon="cloud-offline-outline" text={OFFLINE_REASON} />;
+
   return (
     <>
-      <ErrorNotice error={draft.isUnsaved ? autopaySave.error : null} />
-      {!disabledReason && (
+      <ErrorNotice error={mutation.error} />
+      {draft.method && (
         <AppText variant="caption" maxFontSizeMultiplier={1.4}>
           By saving, {autopay.consentText}
         </AppText>
@@ -46,9 +29,9 @@ export default function AutopayFooter({ autopay, draft }) {
       <SubmitButton
         label={autopay.enabled ? 'Save autopay' : 'Turn on autopay'}
         offlineReason={OFFLINE_REASON}
-        disabledReason={disabledReason}
-        isLoading={autopaySave.isPending}
-        onPress={handleSave}
+        disabledReason={!draft.method && 'Add a card to use autopay.'}
+        isLoading={mutation.isPending}
+        onPress={onSave}
       />
     </>
   );

@@ -1,6 +1,8 @@
 import { useState } from 'react';
+import { useSaveAutopay } from '../../hooks/useAutopay';
 import { useAutopayDraft } from '../../hooks/useAutopayDraft';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { showSuccessToast } from '../../services/feedback';
 import { getMonthlyDueDay } from '../../utils/autopay';
 import { formatDate } from '../../utils/dates';
 import SelectedMethodRow from '../cards/SelectedMethodRow';
@@ -26,13 +28,29 @@ export default function AutopayForm({
 }) {
   const isOffline = useIsOffline();
   const draft = useAutopayDraft({ autopay, account, methods, replacedMethodId });
+  const autopaySave = useSaveAutopay();
   const [isConfirmingTurnOff, setIsConfirmingTurnOff] = useState(false);
   const replacedMethod = methods.find(({ id }) => id === replacedMethodId);
+  const isActive = draft.enabled && !draft.isUnsaved;
 
   function handleToggle(enabled) {
     if (autopay.enabled && !enabled) setIsConfirmingTurnOff(true);
     else draft.applyChanges({ enabled });
   }
+
+  function handleSaved() {
+    draft.clearChanges();
+    showSuccessToast(autopay.enabled ? 'Autopay saved' : 'Autopay turned on');
+  }
+
+  function handleSave() {
+    const input = { enabled: true, methodId: draft.method.id, chargeDay: draft.chargeDay };
+    autopaySave.mutate(input, { onSuccess: handleSaved });
+  }
+
+  const footer = (!isActive || isOffline) && (
+    <AutopayFooter autopay={autopay} draft={draft} mutation={autopaySave} onSave={handleSave} />
+  );
 
   // Each tap on a day can add or remove a warning, so while editing they go below the day grid.
   const warnings = (
@@ -40,11 +58,7 @@ export default function AutopayForm({
   );
 
   return (
-    <ScreenLayout
-      title="Autopay"
-      isRefreshable
-      footer={<AutopayFooter autopay={autopay} draft={draft} />}
-    >
+    <ScreenLayout title="Autopay" isRefreshable footer={footer}>
       {replacedMethod && (
         <CardSwitchNotice
           replacedMethod={replacedMethod}
@@ -53,7 +67,7 @@ export default function AutopayForm({
         />
       )}
       <AutopayHero draft={draft} currency={account.currency} />
-      {draft.enabled && !draft.isUnsaved && warnings}
+      {isActive && warnings}
       <RowGroup>
         <ToggleRow
           icon="repeat-outline"
@@ -66,7 +80,6 @@ export default function AutopayForm({
           <SelectedMethodRow
             methods={methods}
             selectedId={draft.method?.id}
-            isDisabled={isOffline}
             onSelect={(methodId) => draft.applyChanges({ methodId })}
           />
         )}

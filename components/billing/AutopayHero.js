@@ -1,8 +1,16 @@
-import { StyleSheet } from 'react-native';
+import { COLORS } from '../../styles/tokens';
 import { DATE_FORMATS, formatDate } from '../../utils/dates';
 import { formatCents } from '../../utils/money';
 import HeroCard from '../common/HeroCard';
 import Tag from '../common/Tag';
+
+const UNSAVED_TAG = { label: 'Not saved yet', variant: 'accent' };
+const ACTIVE_TAG = {
+  label: 'Autopay is on',
+  variant: 'onDark',
+  icon: 'checkmark-circle',
+  iconColor: COLORS.onDarkSuccess,
+};
 
 export default function AutopayHero({ draft, currency }) {
   if (!draft.enabled) {
@@ -18,19 +26,14 @@ export default function AutopayHero({ draft, currency }) {
   const { runDate, expectedAmountCents } = draft.nextRun;
   const description =
     expectedAmountCents > 0
-      ? `Your full balance. We expect ${formatCents(expectedAmountCents, currency)}.`
-      : 'Your full balance, if anything is due.';
+      ? `Your full balance, about ${formatCents(expectedAmountCents, currency)}`
+      : 'Your full balance, if any';
   return (
     <HeroCard
       label="Next charge"
-      tag={draft.isUnsaved && <Tag label="Not saved yet" variant="accent" style={styles.tag} />}
+      tag={<Tag {...(draft.isUnsaved ? UNSAVED_TAG : ACTIVE_TAG)} />}
       title={formatDate(runDate, DATE_FORMATS.weekday)}
       description={description}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  // The tag is taller than the label, and must not move the controls when it appears.
-  tag: { marginVertical: -5 },
-});

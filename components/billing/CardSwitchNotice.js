@@ -8,11 +8,11 @@ export default function CardSwitchNotice({ replacedMethod, selectedMethod, autop
   const cardLabel = formatCardLabel(replacedMethod);
 
   if (autopay.methodId === replacedMethod.id) {
-    const hasReplacement = selectedMethod.id !== replacedMethod.id;
-    const replacement = hasReplacement ? formatCardLabel(selectedMethod) : 'another card';
-    return (
-      <Notice message={`Save autopay with ${replacement}, then you can remove ${cardLabel}.`} />
-    );
+    const instruction =
+      selectedMethod.id === replacedMethod.id
+        ? 'Change the card or turn autopay off'
+        : `Save autopay with ${formatCardLabel(selectedMethod)}`;
+    return <Notice message={`${instruction}, then you can remove ${cardLabel}.`} />;
   }
   return (
     <Notice

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { COLORS } from '../../styles/tokens';
 import { describeExpiry, formatMaskedCard, formatSpokenCard } from '../../utils/cards';
 import AppText from '../common/AppText';
@@ -9,7 +10,8 @@ import CardBrandBadge from './CardBrandBadge';
 import MethodOptions from './MethodOptions';
 
 /** A row for a RowGroup. `onSelect` receives the id of the chosen or added card. */
-export default function SelectedMethodRow({ methods, selectedId, onSelect, isDisabled }) {
+export default function SelectedMethodRow({ methods, selectedId, onSelect }) {
+  const isOffline = useIsOffline();
   const [openSheetName, setOpenSheetName] = useState(null);
   const method = methods.find(({ id }) => id === selectedId);
   const closeSheet = () => setOpenSheetName(null);
@@ -29,19 +31,21 @@ export default function SelectedMethodRow({ methods, selectedId, onSelect, isDis
           subtitle={describeExpiry(method)}
           subtitleColor={method.isExpired ? COLORS.danger : undefined}
           trailing={
-            <AppText variant="captionStrong" color={isDisabled ? COLORS.textMuted : COLORS.primary}>
+            <AppText variant="captionStrong" color={isOffline ? COLORS.textMuted : COLORS.primary}>
               Change
             </AppText>
           }
-          disabled={isDisabled}
+          disabled={isOffline}
           onPress={() => setOpenSheetName('choose')}
         />
       ) : (
         <ListRow
           aria-label="Add a card"
           icon="add"
+          variant={isOffline ? 'neutral' : 'info'}
           title="Add a card"
-          subtitle="Credit or debit"
+          subtitle={isOffline ? 'Reconnect to add a card.' : 'Credit or debit'}
+          disabled={isOffline}
           onPress={() => setOpenSheetName('add')}
         />
       )}

@@ -28,7 +28,7 @@ export default function AutopayScreen({ route }) {
           <QueryView
             queries={queries}
             subject="your autopay"
-            skeleton={<Skeleton blockHeights={[116, 134, 240]} rowCount={0} />}
+            skeleton={<Skeleton blockHeights={[126]} rowCount={2} />}
           />
         </ScreenLayout>
       )}

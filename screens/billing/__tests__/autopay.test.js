@@ -69,6 +69,13 @@ it('keeps the chosen day when saving fails', async () => {
   expect(screen.getByRole('radio', { name: /^12th/ })).toBeChecked();
 });
 
+it('offers no save button until a setting changes', async () => {
+  await renderAutopay();
+
+  await screen.findByText('Autopay is on');
+  expect(screen.queryByRole('button', { name: 'Save autopay' })).not.toBeOnTheScreen();
+});
+
 it('turns off after confirmation', async () => {
   await user.press(await renderAutopay());
 
