@@ -1,8 +1,10 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { addVehicle, listDevices, listVehicles } from '../api/vehicles';
 
+const VEHICLES_KEY = ['vehicles'];
+
 export function useVehicles() {
-  return useQuery({ queryKey: ['vehicles'], queryFn: listVehicles });
+  return useQuery({ queryKey: VEHICLES_KEY, queryFn: listVehicles });
 }
 
 /** Includes pending and removed devices. */
@@ -11,5 +13,10 @@ export function useDevices() {
 }
 
 export function useAddVehicle() {
-  return useMutation({ mutationFn: addVehicle });
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: addVehicle,
+    onSuccess: (vehicle) =>
+      queryClient.setQueryData(VEHICLES_KEY, (vehicles) => vehicles && [...vehicles, vehicle]),
+  });
 }

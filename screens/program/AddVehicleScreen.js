@@ -6,7 +6,7 @@ import ErrorNotice from '../../components/common/ErrorNotice';
 import Notice from '../../components/common/Notice';
 import ScreenLayout from '../../components/common/ScreenLayout';
 import SubmitButton from '../../components/common/SubmitButton';
-import VehicleAdded from '../../components/program/VehicleAdded';
+import VehicleAdded from '../../components/vehicles/VehicleAdded';
 import VehicleFields from '../../components/vehicles/VehicleFields';
 import { ENROLLED_STATES } from '../../constants/clientStates';
 import { useProgramSettings } from '../../hooks/useProgramSettings';

@@ -42,7 +42,7 @@ export default function ProgramScreen() {
         <QueryView
           query={termQuery}
           subject="your program"
-          skeleton={<Skeleton blockHeights={[234, 140, 170]} rowCount={1} />}
+          skeleton={<Skeleton blockHeights={[234]} />}
         >
           {(term) => <ProgramContent term={term} />}
         </QueryView>

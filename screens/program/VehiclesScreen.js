@@ -5,7 +5,7 @@ import ScreenLayout from '../../components/common/ScreenLayout';
 import Skeleton from '../../components/common/Skeleton';
 import SubmitButton from '../../components/common/SubmitButton';
 import SupportLink from '../../components/common/SupportLink';
-import VehicleCard from '../../components/program/VehicleCard';
+import VehicleCard from '../../components/vehicles/VehicleCard';
 import { ENROLLED_STATES, PAYMENT_STATES } from '../../constants/clientStates';
 import { ERROR_MESSAGES } from '../../constants/errorMessages';
 import { ROUTES } from '../../constants/routes';
@@ -42,7 +42,7 @@ export default function VehiclesScreen({ navigation }) {
         <QueryView
           query={vehiclesQuery}
           subject="your vehicles"
-          skeleton={<Skeleton blockHeights={[256, 84]} rowCount={0} />}
+          skeleton={<Skeleton rowCount={4} />}
           empty={EMPTY_MESSAGE}
         >
           {(vehicles) => (

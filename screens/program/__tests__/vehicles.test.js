@@ -9,7 +9,7 @@ import {
   renderApp,
 } from '../../../test/renderApp';
 
-async function submitVehicle({ vin = '4s4b sanc2 k3286140' } = {}) {
+async function fillVehicleForm({ vin = '4s4b sanc2 k3286140' } = {}) {
   await renderApp({ routeName: ROUTES.VEHICLES });
   await pressButton('Add a vehicle');
   await fillField('Make', 'Subaru');
@@ -17,6 +17,10 @@ async function submitVehicle({ vin = '4s4b sanc2 k3286140' } = {}) {
   await fillField('Year', '2019');
   await fillField('Plate', 'wca-5567');
   await fillField('VIN', vin);
+}
+
+async function submitVehicle(fields) {
+  await fillVehicleForm(fields);
   await pressButton('Add this vehicle');
 }
 
@@ -54,6 +58,17 @@ it('lists an added vehicle on returning', async () => {
 
   await screen.findByText('2021 Honda Civic');
   expect(await screen.findByText('2019 Subaru Outback')).toBeOnTheScreen();
+});
+
+it('lists an added vehicle when the list cannot be refreshed', async () => {
+  await fillVehicleForm();
+  fakeApi.setResponse('GET', '/vehicles', createProblemResponse(500, 'INTERNAL_ERROR'));
+
+  await pressButton('Add this vehicle');
+  await pressButton('Close');
+
+  await screen.findByText('2021 Honda Civic');
+  expect(screen.getByText('2019 Subaru Outback')).toBeOnTheScreen();
 });
 
 it('explains a short VIN beside its field', async () => {

@@ -4,7 +4,7 @@ import DetailRow from '../common/DetailRow';
 import ListRow from '../common/ListRow';
 import RowGroup from '../common/RowGroup';
 import Tag from '../common/Tag';
-import VisitRow from './VisitRow';
+import VisitRow from '../program/VisitRow';
 
 const DEVICE_STATUS_TAGS = {
   none: { label: 'Not installed', variant: 'warning', icon: 'alert-circle' },
