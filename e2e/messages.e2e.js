@@ -1,12 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { createClient } from '../server/test/factories/clients.js';
 import { MARKUP_TEXT } from '../server/test/factories/messages.js';
-import { createStaff } from '../server/test/factories/staff.js';
 import { expect, test } from './support/fixtures.js';
-
-async function createStaffHeaders() {
-  return { Authorization: `Bearer ${(await createStaff()).token}` };
-}
+import { createStaffHeaders } from './support/staffHeaders.js';
 
 test('a client adds a note and opens the staff reply from the inbox', async ({
   app,

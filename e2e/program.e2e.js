@@ -2,13 +2,9 @@ import { readFile } from 'node:fs/promises';
 import { createClient } from '../server/test/factories/clients.js';
 import { createDevice, VEHICLE_INPUT } from '../server/test/factories/devices.js';
 import { createProgramTerm } from '../server/test/factories/programTerms.js';
-import { createStaff } from '../server/test/factories/staff.js';
 import { expect, test } from './support/fixtures.js';
 import { fillVehicleForm, getProgramDate, openAccountRow } from './support/programSteps.js';
-
-async function createStaffHeaders() {
-  return { Authorization: `Bearer ${(await createStaff()).token}` };
-}
+import { createStaffHeaders } from './support/staffHeaders.js';
 
 test('the notice of an extension opens the new term', async ({ app, page, request, server }) => {
   const client = await createClient();

@@ -97,6 +97,12 @@ test('autopay warnings', async ({ app, sample, captureScreen }) => {
   await captureScreen('billing-autopay-declined');
 });
 
+test('autopay, closed account', async ({ app, captureScreen }) => {
+  await openArea(app, await createClient({ state: 'closed' }), 'Autopay');
+  await expect(app.getButton('View your program')).toBeVisible();
+  await captureScreen('billing-autopay-closed');
+});
+
 test('balance', async ({ app, captureScreen }) => {
   await openBalance(app, await getSeededClient('overdue'));
   await captureScreen('billing-balance-overdue');

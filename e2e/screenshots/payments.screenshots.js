@@ -92,6 +92,10 @@ test('payments, slow and pending', async ({ app, server, sample, captureScreen }
   await app.pressButton('Pay now');
   await expect(app.getButton('View payment')).toBeVisible();
   await captureScreen('payments-form-blocked');
+  await app.pressButton('Back');
+  await app.pressButton(/Balance details/);
+  await expect(app.getText('Charges and payments')).toBeVisible();
+  await captureScreen('billing-balance-pending');
 });
 
 test('payments, history', async ({ app, server, sample, captureScreen }) => {
@@ -126,6 +130,11 @@ test('payments, as a prospect', async ({ app, captureScreen }) => {
 test('payments, history without data', async ({ app, captureQueryStates }) => {
   const payer = await createPayer();
   await captureQueryStates('payments-history', '/payments', () => openHistory(app, payer));
+});
+
+test('payments, form without cards data', async ({ app, captureQueryStates }) => {
+  const payer = await createPayer();
+  await captureQueryStates('payments-form', '/payment-methods', () => openPaymentForm(app, payer));
 });
 
 test('payments, receipt without data', async ({ app, captureQueryStates }) => {

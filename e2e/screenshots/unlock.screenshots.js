@@ -77,6 +77,12 @@ test('unlock, without a device', async ({ app, captureScreen }) => {
   await captureScreen('unlock-buy-no-device');
 });
 
+test('unlock, before installation', async ({ app, captureScreen }) => {
+  await openFromHome(app, await createClient({ state: 'enrolled_pending' }), 'Codes');
+  await expect(app.getText('Your installation comes first')).toBeVisible();
+  await captureScreen('unlock-history-not-installed');
+});
+
 test('unlock, purchase without data', async ({ app, captureQueryStates }) => {
   const payer = await createPayer();
   await captureQueryStates('unlock-buy', '/devices', () => openFromHome(app, payer, 'Unlock code'));
