@@ -10,7 +10,11 @@ export function updateCachedPages(queryClient, queryKey, updateItems) {
   });
 }
 
+/** Searches every infinite query whose key starts with `queryKey`. */
 export function findCachedItem(queryClient, queryKey, id) {
-  const pages = queryClient.getQueryData(queryKey)?.pages ?? [];
-  return pages.flatMap((page) => page.items).find((item) => item.id === id);
+  return queryClient
+    .getQueriesData({ queryKey })
+    .flatMap(([, data]) => data?.pages ?? [])
+    .flatMap((page) => page.items)
+    .find((item) => item.id === id);
 }

@@ -11,7 +11,7 @@ export const ROUTES = {
   INBOX: 'Inbox',
   ACCOUNT: 'Account',
 
-  MAKE_PAYMENT: 'MakePayment',
+  MAKE_PAYMENT: 'MakePayment', // { amountCents? }
   PAYMENT: 'Payment', // { paymentId, isEarlierPayment? }
   BUY_UNLOCK_CODE: 'BuyUnlockCode',
   UNLOCK_CODE: 'UnlockCode', // { unlockCodeId }

@@ -2,10 +2,11 @@ import { useState } from 'react';
 import { formatCents } from '../utils/money';
 import { addCurrencySymbol, getAmountError, parseAmountCents } from '../utils/paymentAmount';
 
-/** The state of the amount field, which follows the balance until it is edited. */
-export function usePaymentAmount(account, minPaymentCents) {
+/** The state of the amount field. Until it is edited, it is the balance or a lower `initialCents`. */
+export function usePaymentAmount(account, minPaymentCents, initialCents = account.balanceCents) {
   const [typedText, setTypedText] = useState(null);
-  const text = typedText ?? formatCents(account.balanceCents, account.currency);
+  const defaultCents = Math.min(initialCents, account.balanceCents);
+  const text = typedText ?? formatCents(defaultCents, account.currency);
   const cents = parseAmountCents(text, account.currency);
 
   return {

@@ -1,10 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { Keyboard } from 'react-native';
 import { createPayment, findAttemptedPayment } from '../api/payments';
 import { buyUnlockCode } from '../api/unlockCodes';
 import { ROUTES } from '../constants/routes';
-import { playErrorHaptic, playSuccessHaptic } from '../services/feedback';
+import { playErrorHaptic, playSuccessHaptic, showErrorToast } from '../services/feedback';
 import { isOutcomeUnknown } from '../utils/payments';
 import { usePaymentAttempt } from './usePaymentAttempt';
 import { cachePayment } from './usePayments';
@@ -46,6 +47,7 @@ function useAttemptLookup(idempotencyKey, isEnabled) {
  * @param {'balance' | 'unlock'} kind
  */
 export function usePaymentSubmission(kind) {
+  const navigation = useNavigation();
   const replaceScreen = useReplaceScreen();
   const queryClient = useQueryClient();
   const { idempotencyKey, openAttempt, closeAttempt } = usePaymentAttempt(kind);
@@ -70,11 +72,21 @@ export function usePaymentSubmission(kind) {
     replaceScreen(ROUTES.PAYMENT, { paymentId: problem.paymentId, isEarlierPayment: true });
   }
 
-  // `saveResult` also runs after the screen unmounts. The callbacks of `mutate` do not.
+  function reportUnseenError(error) {
+    if (navigation.isFocused() || error.problem.paymentId) return;
+    showErrorToast(
+      isOutcomeUnknown(error)
+        ? "We couldn't confirm your payment. Check it under Payments."
+        : "Your payment didn't go through. Please try again.",
+    );
+  }
+
+  // These callbacks also run after the screen unmounts. The callbacks of `mutate` do not.
   const mutation = useMutation({
     mutationFn: ({ method, ...request }) =>
       PAYMENT_REQUESTS[kind]({ ...request, methodId: method.id }),
     onSuccess: saveResult,
+    onError: reportUnseenError,
   });
   const isReplyLost = mutation.isError && isOutcomeUnknown(mutation.error);
   const lookup = useAttemptLookup(idempotencyKey, mutation.isIdle || isReplyLost);
@@ -100,9 +112,10 @@ export function usePaymentSubmission(kind) {
 
   const isFirstLookupRunning = isReplyLost && lookup.isFetching && !lookup.isFetched;
   const isInProgress = mutation.isPending || mutation.isSuccess || isFirstLookupRunning;
+  const { amountCents, method } = mutation.variables ?? {};
   return {
     submitPayment,
-    requestInProgress: isInProgress ? mutation.variables : null,
+    sentPayment: isInProgress ? { amountCents, card: method } : null,
     error: idempotencyKey && !lookup.data ? mutation.error : null,
   };
 }

@@ -1,7 +1,9 @@
 import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
+import { findCachedItem } from '../api/pagedCache';
 import { getPayment, listPayments } from '../api/payments';
 import { CURSOR_PAGINATION } from '../api/queryClient';
+import { getPaymentKind } from '../utils/payments';
 import { useHasElapsed } from './useHasElapsed';
 import { useHome } from './useHome';
 import { cacheUnlockCode } from './useUnlockCodes';
@@ -24,13 +26,6 @@ export function cachePayment(queryClient, payment) {
   if (payment.unlockCode) cacheUnlockCode(queryClient, payment.unlockCode);
 }
 
-function findInCachedHistory(queryClient, paymentId) {
-  return queryClient
-    .getQueriesData({ queryKey: ['payments'] })
-    .flatMap(([, data]) => (data ? CURSOR_PAGINATION.select(data) : []))
-    .find(({ id }) => id === paymentId);
-}
-
 async function fetchPayment({ client: queryClient, queryKey }) {
   const [, paymentId] = queryKey;
   const payment = await getPayment(paymentId);
@@ -49,7 +44,7 @@ export function usePayment(paymentId) {
   const paymentQuery = useQuery({
     queryKey: ['payment', paymentId],
     queryFn: fetchPayment,
-    initialData: () => findInCachedHistory(queryClient, paymentId),
+    initialData: () => findCachedItem(queryClient, ['payments'], paymentId),
     staleTime: 0,
     refetchInterval: ({ state }) =>
       state.data?.status === 'pending' && !hasPollingEnded ? POLL_INTERVAL_MS : false,
@@ -57,14 +52,32 @@ export function usePayment(paymentId) {
   return { paymentQuery, hasPollingEnded };
 }
 
-/** Refreshes every query when Home's polling finds that a pending payment has settled. */
+/**
+ * The pending payment that blocks the next one of `kind`.
+ *
+ * @param {'balance' | 'unlock'} kind
+ */
+export function usePendingPayment(kind) {
+  return useHome().data?.pendingPayments.find((payment) => getPaymentKind(payment) === kind);
+}
+
+/**
+ * Refreshes every query when Home's polling finds that a pending payment has settled. It also loads
+ * that payment, whose cached copy would otherwise stay pending until it is opened online.
+ */
 export function useRefreshOnSettlement() {
   const queryClient = useQueryClient();
-  const pendingCount = useHome().data?.pendingPayments.length;
-  const previousCountRef = useRef(pendingCount);
+  const pendingPayments = useHome().data?.pendingPayments;
+  const previousIdsRef = useRef([]);
 
   useEffect(() => {
-    if (pendingCount < previousCountRef.current) queryClient.invalidateQueries();
-    previousCountRef.current = pendingCount;
-  }, [pendingCount, queryClient]);
+    if (!pendingPayments) return;
+    const pendingIds = pendingPayments.map(({ id }) => id);
+    const settledIds = previousIdsRef.current.filter((id) => !pendingIds.includes(id));
+    previousIdsRef.current = pendingIds;
+    if (settledIds.length > 0) queryClient.invalidateQueries();
+    for (const paymentId of settledIds) {
+      queryClient.prefetchQuery({ queryKey: ['payment', paymentId], queryFn: fetchPayment });
+    }
+  }, [pendingPayments, queryClient]);
 }

@@ -10,6 +10,24 @@ export function getBalanceLabel({ balanceCents, pastDueCents, nextDueDate }) {
   return pastDueCents > 0 ? 'Balance due' : `Due ${formatShortDate(nextDueDate)}`;
 }
 
+/** The label of a balance that has no notice beside it, so it names the overdue part itself. */
+export function getBalanceCaption(account) {
+  const { balanceCents, pastDueCents, currency, nextDueDate, compliance } = account;
+  if (compliance === 'good') return getBalanceLabel(account);
+  return pastDueCents < balanceCents
+    ? `${formatCents(pastDueCents, currency)} overdue`
+    : `Overdue since ${formatShortDate(nextDueDate)}`;
+}
+
+/** Explains why there is nothing to pay when `balanceCents` is less than `minPaymentCents`. */
+export function explainUnpayableBalance({ balanceCents, currency }, minPaymentCents) {
+  const amount = formatCents(Math.abs(balanceCents), currency);
+  if (balanceCents === 0) return "You're all paid up. New charges will appear on Home.";
+  if (balanceCents < 0) return `Your ${amount} credit goes towards your next charge.`;
+  const minimum = formatCents(minPaymentCents, currency);
+  return `${amount} is below the ${minimum} minimum payment. We'll clear it, and it won't make you overdue.`;
+}
+
 /** Returns null when no monthly fee is scheduled. */
 export function describeNextFee({ nextBillingDate, cycleFeeCents, currency }) {
   if (!nextBillingDate || cycleFeeCents === 0) return null;
@@ -21,13 +39,10 @@ export function describeNextFee({ nextBillingDate, cycleFeeCents, currency }) {
 export function getBalanceNotice(account, minPaymentCents) {
   const { balanceCents, pastDueCents, nextDueDate, cycleFeeCents, currency } = account;
   if (balanceCents < 0 && cycleFeeCents > 0) {
-    return { variant: 'success', message: 'Your credit goes towards your next fee.' };
+    return { variant: 'success', message: explainUnpayableBalance(account, minPaymentCents) };
   }
   if (balanceCents > 0 && balanceCents < minPaymentCents) {
-    const minimum = formatCents(minPaymentCents, currency);
-    return {
-      message: `This is below the ${minimum} minimum payment, so there's nothing to do. We'll clear it, and it won't make you overdue.`,
-    };
+    return { message: explainUnpayableBalance(account, minPaymentCents) };
   }
   if (pastDueCents > 0) {
     const amount = formatCents(pastDueCents, currency);
@@ -45,4 +60,10 @@ export function describeLedgerEntry({ kind, description, createdAt }) {
   if (kind === 'monthly_fee') return description;
   const isRedundant = description === LEDGER_ENTRY_KINDS[kind].label;
   return joinDetails(formatShortDate(createdAt), !isRedundant && description);
+}
+
+/** `Balance $89.00` or `In credit $10.00` */
+export function describeRunningBalance({ balanceAfterCents }, currency) {
+  const amount = formatCents(Math.abs(balanceAfterCents), currency);
+  return `${balanceAfterCents < 0 ? 'In credit' : 'Balance'} ${amount}`;
 }

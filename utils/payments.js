@@ -19,6 +19,11 @@ export function formatPurpose({ purpose, isAutopay }) {
   return joinDetails(PAYMENT_PURPOSES[purpose].label, isAutopay && 'Autopay');
 }
 
+/** Enrolment and balance payments both draw on the balance, so they are one kind. */
+export function getPaymentKind({ purpose }) {
+  return purpose === 'unlock' ? 'unlock' : 'balance';
+}
+
 /** Without a reply, or after a 5xx, the server may or may not have charged the card. */
 export function isOutcomeUnknown(error) {
   return error.status === undefined || error.status >= 500;
@@ -36,11 +41,12 @@ export function describeRefund({ purpose, refundStatus, refundReason }) {
   return [explanation, REFUND_PROGRESS[refundStatus]].filter(Boolean).join(' ');
 }
 
-/** The screen on which a failed payment can be made again, or null. */
-export function getRetryRoute({ status, purpose }, home) {
+/** The `{ name, params }` of the route on which a failed payment can be made again, or null. */
+export function getRetryRoute({ status, purpose, amountCents }, home) {
   if (status !== 'failed' || !home) return null;
   if (purpose === 'unlock') {
-    return INSTALLED_STATES.includes(home.client.state) ? ROUTES.BUY_UNLOCK_CODE : null;
+    return INSTALLED_STATES.includes(home.client.state) ? { name: ROUTES.BUY_UNLOCK_CODE } : null;
   }
-  return home.account.balanceCents > 0 ? ROUTES.MAKE_PAYMENT : null;
+  if (home.account.balanceCents <= 0) return null;
+  return { name: ROUTES.MAKE_PAYMENT, params: { amountCents } };
 }

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { ROUTES } from '../../constants/routes';
 import { describeNextFee, getBalanceLabel, getBalanceNotice } from '../../utils/balance';
 import { formatCents } from '../../utils/money';
 import HeroCard from '../common/HeroCard';
@@ -5,7 +7,20 @@ import Notice from '../common/Notice';
 import SectionHeader from '../common/SectionHeader';
 import Tag from '../common/Tag';
 
-export default function BalanceOverview({ account, minPaymentCents }) {
+function PendingPaymentNotice({ payment, currency }) {
+  const navigation = useNavigation();
+
+  return (
+    <Notice
+      icon="time"
+      message={`Your ${formatCents(payment.amountCents, currency)} payment will show here once your bank confirms it.`}
+      actionLabel="View payment"
+      onAction={() => navigation.navigate(ROUTES.PAYMENT, { paymentId: payment.id })}
+    />
+  );
+}
+
+export default function BalanceOverview({ account, minPaymentCents, pendingPayment }) {
   const notice = getBalanceNotice(account, minPaymentCents);
   const isOverdue = account.compliance === 'overdue';
 
@@ -18,6 +33,9 @@ export default function BalanceOverview({ account, minPaymentCents }) {
         titleVariant="amount"
         description={describeNextFee(account)}
       />
+      {pendingPayment && (
+        <PendingPaymentNotice payment={pendingPayment} currency={account.currency} />
+      )}
       {notice && <Notice {...notice} />}
       <SectionHeader title="Charges and payments" />
     </>

@@ -28,6 +28,7 @@ export default function AmountCard({ amount, account, minPaymentCents }) {
   const inputRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
   const presets = listPresets(account, minPaymentCents);
+  const chipStyle = presets.length > 1 && styles.narrowChip;
   const isOtherAmount = !presets.some(({ cents }) => cents === amount.cents);
   // More typing can fix every error except an amount that is already too large.
   const isErrorShown = amount.error && (!isFocused || amount.cents > account.balanceCents);
@@ -83,14 +84,14 @@ export default function AmountCard({ amount, account, minPaymentCents }) {
             label={preset.label}
             isSelected={preset.cents === amount.cents}
             onPress={() => selectPreset(preset)}
-            style={styles.chip}
+            style={chipStyle}
           />
         ))}
         <Chip
           label={presets.length > 1 ? 'Other' : 'Other amount'}
           isSelected={isOtherAmount}
           onPress={selectOtherAmount}
-          style={styles.chip}
+          style={chipStyle}
         />
       </View>
     </Card>
@@ -126,5 +127,5 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     marginTop: SPACING.md,
   },
-  chip: { paddingHorizontal: SPACING.section },
+  narrowChip: { paddingHorizontal: 10 },
 });

@@ -1,5 +1,6 @@
 import { usePaymentAmount } from '../../hooks/usePaymentAmount';
 import { usePaymentMethods, useSelectedMethod } from '../../hooks/usePaymentMethods';
+import { usePendingPayment } from '../../hooks/usePayments';
 import { usePaymentSubmission } from '../../hooks/usePaymentSubmission';
 import { useProgramSettings } from '../../hooks/useProgramSettings';
 import { formatCents } from '../../utils/money';
@@ -22,20 +23,16 @@ function getDisabledReason(amount, method, methodsQuery) {
 }
 
 /** The whole Make payment screen, once Home's data is available. */
-export default function BalancePaymentForm({ title, home }) {
-  const { account, pendingPayments } = home;
+export default function BalancePaymentForm({ title, account, initialCents }) {
   const methodsQuery = usePaymentMethods();
   // Until the settings load, only the server enforces the minimum.
   const minPaymentCents = useProgramSettings().data?.limits.minPaymentCents ?? 1;
-  const amount = usePaymentAmount(account, minPaymentCents);
+  const amount = usePaymentAmount(account, minPaymentCents, initialCents);
   const [method, selectMethodId] = useSelectedMethod(methodsQuery.data ?? []);
-  const { submitPayment, requestInProgress, error } = usePaymentSubmission('balance');
-  const pendingPayment = pendingPayments.find(({ purpose }) => purpose !== 'unlock');
+  const { submitPayment, sentPayment, error } = usePaymentSubmission('balance');
+  const pendingPayment = usePendingPayment('balance');
 
-  if (requestInProgress) {
-    const { amountCents, method: card } = requestInProgress;
-    return <PaymentProgress payment={{ amountCents, card }} currency={account.currency} />;
-  }
+  if (sentPayment) return <PaymentProgress payment={sentPayment} currency={account.currency} />;
 
   if (pendingPayment || account.balanceCents < minPaymentCents) {
     return (

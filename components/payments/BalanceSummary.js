@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { ROUTES } from '../../constants/routes';
 import { COLORS, SPACING } from '../../styles/tokens';
-import { formatShortDate } from '../../utils/dates';
+import { getBalanceCaption } from '../../utils/balance';
 import { formatCents } from '../../utils/money';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
@@ -10,18 +10,9 @@ import Card from '../common/Card';
 import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
 
-function getCaption({ balanceCents, pastDueCents, currency, nextDueDate, compliance }) {
-  if (balanceCents < 0) return 'In credit';
-  if (balanceCents === 0) return 'Nothing due';
-  if (compliance === 'good') return `Due ${formatShortDate(nextDueDate)}`;
-  return pastDueCents < balanceCents
-    ? `Includes ${formatCents(pastDueCents, currency)} overdue`
-    : `Overdue since ${formatShortDate(nextDueDate)}`;
-}
-
 export default function BalanceSummary({ account }) {
   const navigation = useNavigation();
-  const caption = getCaption(account);
+  const caption = getBalanceCaption(account);
   const amount = formatCents(Math.abs(account.balanceCents), account.currency);
   const isOverdue = account.compliance === 'overdue';
   const { routeName, ...buttonProps } =

@@ -21,11 +21,13 @@ import ProgressRing from './ProgressRing';
 
 const SLOW_PAYMENT_MS = 5000;
 
-function describeProgress({ isSlow, isOffline }) {
-  if (isOffline) return "We'll check again when you reconnect. There is no need to pay again.";
-  return isSlow
-    ? 'Your bank is taking longer than usual. There is no need to pay again.'
-    : 'This usually takes a few seconds.';
+function describeProgress({ isRecorded, isSlow, isOffline }) {
+  if (!isSlow) return 'This usually takes a few seconds.';
+  // The request may not have reached the server, so the client may still have to pay.
+  if (!isRecorded) return 'This is taking longer than usual. Please keep this screen open.';
+  return isOffline
+    ? "We'll check again when you reconnect. There is no need to pay again."
+    : 'Your bank is taking longer than usual. There is no need to pay again.';
 }
 
 /**
@@ -60,7 +62,7 @@ export default function PaymentProgress({ payment, currency, action, children })
       <View style={styles.summary}>
         <ProgressRing />
         <PageIntro title={title} isCentered>
-          {describeProgress({ isSlow, isOffline })}
+          {describeProgress({ isRecorded, isSlow, isOffline })}
         </PageIntro>
       </View>
       <RowGroup>

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
 import {
   PAYMENT_FAILURE_LABELS,
   PAYMENT_PURPOSES,
@@ -12,8 +11,8 @@ import { DATE_FORMATS, formatDate } from '../../utils/dates';
 import { formatCents } from '../../utils/money';
 import { formatPurpose } from '../../utils/payments';
 import { joinDetails } from '../../utils/text';
+import AmountRow from '../common/AmountRow';
 import AppText from '../common/AppText';
-import ListRow from '../common/ListRow';
 
 function getIconProps({ status, purpose }) {
   const { icon, variant } = PAYMENT_STATUS_TAGS[status];
@@ -32,25 +31,19 @@ export default function PaymentRow({ payment, currency }) {
   );
 
   return (
-    <ListRow
+    <AmountRow
       aria-label={`${title}, ${amount}, ${statusTag.label}, ${subtitle}`}
       icon={icon}
       variant={variant}
       title={title}
       subtitle={subtitle}
-      trailing={
-        <View style={styles.result}>
-          <AppText variant="strong">{amount}</AppText>
-          <AppText variant="captionStrong" color={VARIANTS[statusTag.variant].color}>
-            {statusTag.label}
-          </AppText>
-        </View>
+      amount={amount}
+      amountCaption={
+        <AppText variant="captionStrong" color={VARIANTS[statusTag.variant].color}>
+          {statusTag.label}
+        </AppText>
       }
       onPress={() => navigation.navigate(ROUTES.PAYMENT, { paymentId: payment.id })}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  result: { maxWidth: '45%', alignItems: 'flex-end' },
-});

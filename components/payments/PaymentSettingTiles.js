@@ -8,15 +8,18 @@ import { joinDetails } from '../../utils/text';
 import ListRow from '../common/ListRow';
 import RowGroup from '../common/RowGroup';
 
-const MIN_TILE_WIDTH = 154;
+const MIN_TILE_WIDTH = 120;
+// On a narrower screen, two tiles fit side by side only without their icons.
+const MIN_WIDTH_FOR_ICON = 360;
 
-function SettingTile({ routeName, ...rowProps }) {
+function SettingTile({ routeName, icon, ...rowProps }) {
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const iconProps = width >= MIN_WIDTH_FOR_ICON && { icon, trailing: false };
 
   return (
     <RowGroup style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}>
-      <ListRow trailing={false} onPress={() => navigation.navigate(routeName)} {...rowProps} />
+      <ListRow onPress={() => navigation.navigate(routeName)} {...iconProps} {...rowProps} />
     </RowGroup>
   );
 }

@@ -1,5 +1,5 @@
-import { ScrollView, StyleSheet } from 'react-native';
-import { SPACING } from '../../styles/tokens';
+import { StyleSheet, View } from 'react-native';
+import { SIZES, SPACING } from '../../styles/tokens';
 import Chip from '../common/Chip';
 
 const OPTIONS = [
@@ -11,27 +11,21 @@ const OPTIONS = [
 
 export default function PurposeFilter({ selectedPurpose, onSelect }) {
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      aria-label="Filter payments"
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.options}
-    >
+    <View role="radiogroup" aria-label="Filter payments" style={styles.options}>
       {OPTIONS.map(({ label, purpose }) => (
         <Chip
           key={label}
           label={label}
           isSelected={purpose === selectedPurpose}
           onPress={() => onSelect(purpose)}
+          style={styles.chip}
         />
       ))}
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scrollView: { marginHorizontal: -SPACING.gutter },
-  options: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter },
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  chip: { flexGrow: 1, minWidth: SIZES.touchTarget, paddingHorizontal: SPACING.xs },
 });

@@ -27,7 +27,10 @@ export default function ReceiptActions({ payment }) {
           onPress={() => sharing.mutate(getReceiptFile(payment))}
         />
         {retryRoute ? (
-          <Button label="Try again" onPress={() => navigation.replace(retryRoute)} />
+          <Button
+            label="Try again"
+            onPress={() => navigation.replace(retryRoute.name, retryRoute.params)}
+          />
         ) : (
           <Button label="Done" onPress={() => navigation.goBack()} />
         )}

@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { ROUTES } from '../../constants/routes';
 import { COLORS } from '../../styles/tokens';
-import { DATE_FORMATS, formatDate, formatTimeUntil, hasPassed } from '../../utils/dates';
+import { DATE_FORMATS, formatDate, formatTimeUntil } from '../../utils/dates';
 import { formatCode, formatVehicleName, joinDetails, spellCode } from '../../utils/text';
+import { isUnlockCodeValid } from '../../utils/unlockCodes';
 import AppText from '../common/AppText';
 import ListRow from '../common/ListRow';
 
@@ -17,7 +18,7 @@ function describeValidity({ expiresAt, issuedAt, isRefunded }, isValid, now) {
 
 export default function UnlockCodeRow({ unlockCode, now }) {
   const navigation = useNavigation();
-  const isValid = !hasPassed(unlockCode.expiresAt, now);
+  const isValid = isUnlockCodeValid(unlockCode, now);
   const vehicleName = formatVehicleName(unlockCode.vehicle);
   const validity = describeValidity(unlockCode, isValid, now);
 

@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { useHome } from '../../hooks/useHome';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { useNow } from '../../hooks/useNow';
 import { useSelectedMethod } from '../../hooks/usePaymentMethods';
+import { usePendingPayment } from '../../hooks/usePayments';
 import { usePaymentSubmission } from '../../hooks/usePaymentSubmission';
-import { hasPassed } from '../../utils/dates';
 import { formatCents } from '../../utils/money';
+import { isUnlockCodeValid } from '../../utils/unlockCodes';
 import SelectedMethodRow from '../cards/SelectedMethodRow';
 import DetailRow from '../common/DetailRow';
 import Notice from '../common/Notice';
@@ -28,17 +29,13 @@ function getDisabledReason(device, method) {
 export default function UnlockPurchaseForm({ header, settings, devices, methods, unlockCodes }) {
   const { unlockFeeCents, currency } = settings;
   const now = useNow();
+  const isOffline = useIsOffline();
   const [deviceId, setDeviceId] = useState(null);
   const [method, selectMethodId] = useSelectedMethod(methods);
-  const { submitPayment, requestInProgress, error } = usePaymentSubmission('unlock');
-  const pendingPayment = useHome().data?.pendingPayments.find(
-    ({ purpose }) => purpose === 'unlock',
-  );
+  const { submitPayment, sentPayment, error } = usePaymentSubmission('unlock');
+  const pendingPayment = usePendingPayment('unlock');
 
-  if (requestInProgress) {
-    const { amountCents, method: card } = requestInProgress;
-    return <PaymentProgress payment={{ amountCents, card }} currency={currency} />;
-  }
+  if (sentPayment) return <PaymentProgress payment={sentPayment} currency={currency} />;
 
   if (pendingPayment) {
     return (
@@ -52,7 +49,7 @@ export default function UnlockPurchaseForm({ header, settings, devices, methods,
   // A code works on one device, so none is preselected among several.
   const device = devices.length === 1 ? devices[0] : devices.find(({ id }) => id === deviceId);
   const validCodes = unlockCodes.filter(
-    (unlockCode) => unlockCode.deviceId === device?.id && !hasPassed(unlockCode.expiresAt, now),
+    (unlockCode) => unlockCode.deviceId === device?.id && isUnlockCodeValid(unlockCode, now),
   );
   const fee = formatCents(unlockFeeCents, currency);
   const buttonProps =
@@ -69,12 +66,13 @@ export default function UnlockPurchaseForm({ header, settings, devices, methods,
           <SubmitButton
             {...buttonProps}
             icon="lock-closed"
-            offlineReason="Reconnect to buy a code, or call us."
+            offlineReason="Reconnect to buy a code."
             disabledReason={getDisabledReason(device, method)}
             onPress={() =>
               submitPayment({ amountCents: unlockFeeCents, method, deviceId: device.id })
             }
           />
+          {isOffline && <SupportLink prompt="Locked out?" />}
         </>
       }
     >
@@ -87,7 +85,7 @@ export default function UnlockPurchaseForm({ header, settings, devices, methods,
         <DetailRow label="Unlock fee" value={fee} />
       </RowGroup>
       <Notice message="This fee is separate from your balance." />
-      <SupportLink />
+      {!isOffline && <SupportLink />}
     </ScreenLayout>
   );
 }

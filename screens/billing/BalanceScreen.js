@@ -9,6 +9,7 @@ import SubmitButton from '../../components/common/SubmitButton';
 import { PAYMENT_STATES } from '../../constants/clientStates';
 import { ROUTES } from '../../constants/routes';
 import { useAccount, useLedgerEntries } from '../../hooks/useLedger';
+import { usePendingPayment } from '../../hooks/usePayments';
 import { useProgramSettings } from '../../hooks/useProgramSettings';
 import { formatCents } from '../../utils/money';
 
@@ -22,6 +23,7 @@ const EMPTY_STATE = {
 export default function BalanceScreen({ navigation }) {
   const summaryQueries = [useAccount(), useProgramSettings()];
   const entriesQuery = useLedgerEntries();
+  const pendingPayment = usePendingPayment('balance');
   const [account, settings] = summaryQueries.map((query) => query.data);
 
   if (!account || !settings) {
@@ -38,7 +40,8 @@ export default function BalanceScreen({ navigation }) {
 
   const { balanceCents, currency } = account;
   const { minPaymentCents } = settings.limits;
-  const payButton = balanceCents >= minPaymentCents && (
+  const canPay = balanceCents >= minPaymentCents && !pendingPayment;
+  const payButton = canPay && (
     <SubmitButton
       label={`Pay ${formatCents(balanceCents, currency)}`}
       offlineReason="Reconnect to pay."
@@ -53,7 +56,13 @@ export default function BalanceScreen({ navigation }) {
           query={entriesQuery}
           subject="your charges"
           empty={EMPTY_STATE}
-          header={<BalanceOverview account={account} minPaymentCents={minPaymentCents} />}
+          header={
+            <BalanceOverview
+              account={account}
+              minPaymentCents={minPaymentCents}
+              pendingPayment={pendingPayment}
+            />
+          }
           getGroupTitle={() => ''}
           renderRow={(entry) => <LedgerEntryRow entry={entry} currency={currency} />}
         />

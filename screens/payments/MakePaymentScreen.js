@@ -8,7 +8,7 @@ import { useHome } from '../../hooks/useHome';
 
 const TITLE = 'Make a payment';
 
-export default function MakePaymentScreen() {
+export default function MakePaymentScreen({ route }) {
   const homeQuery = useHome();
 
   if (!homeQuery.data) {
@@ -25,7 +25,11 @@ export default function MakePaymentScreen() {
 
   return (
     <ClientStateGuard allowedStates={PAYMENT_STATES} title={TITLE}>
-      <BalancePaymentForm title={TITLE} home={homeQuery.data} />
+      <BalancePaymentForm
+        title={TITLE}
+        account={homeQuery.data.account}
+        initialCents={route.params?.amountCents}
+      />
     </ClientStateGuard>
   );
 }

@@ -69,7 +69,7 @@ export default function PaymentScreen({ route }) {
       <QueryView
         queries={[paymentQuery, settingsQuery]}
         subject="this payment"
-        skeleton={<Skeleton blockHeights={[200, 228]} rowCount={0} />}
+        skeleton={<Skeleton blockHeights={[200]} />}
       >
         {() => <Receipt payment={payment} currency={currency} />}
       </QueryView>

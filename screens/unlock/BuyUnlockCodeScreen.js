@@ -60,7 +60,7 @@ export default function BuyUnlockCodeScreen({ navigation }) {
           <QueryView
             queries={queries}
             subject="your unlock options"
-            skeleton={<Skeleton blockHeights={[80, 72, 114]} rowCount={0} />}
+            skeleton={<Skeleton blockHeights={[80]} />}
           >
             {({ unlockFeeCents }) => (
               <MessageCard {...(unlockFeeCents === null ? NOT_OFFERED : NO_ACTIVE_DEVICE)} />

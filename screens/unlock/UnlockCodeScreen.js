@@ -15,7 +15,7 @@ import { useNow } from '../../hooks/useNow';
 import { useCanBuyUnlockCode, useUnlockCode } from '../../hooks/useUnlockCodes';
 import { showSuccessToast } from '../../services/feedback';
 import { COLORS } from '../../styles/tokens';
-import { hasPassed } from '../../utils/dates';
+import { isUnlockCodeValid } from '../../utils/unlockCodes';
 
 async function copyCode({ code }) {
   await Clipboard.setStringAsync(code);
@@ -52,7 +52,7 @@ export default function UnlockCodeScreen({ navigation, route }) {
     );
   }
 
-  const isExpired = hasPassed(unlockCode.expiresAt, now);
+  const isExpired = !isUnlockCodeValid(unlockCode, now);
 
   return (
     <NavyScreenLayout background={<DialRings size={580} style={styles.dial} />}>
@@ -65,6 +65,7 @@ export default function UnlockCodeScreen({ navigation, route }) {
               label="Copy"
               icon="copy-outline"
               variant="secondaryOnDark"
+              isCompact
               onPress={() => copyCode(unlockCode)}
             />
           )}
@@ -73,6 +74,7 @@ export default function UnlockCodeScreen({ navigation, route }) {
               label="New code"
               icon="key-outline"
               variant="secondaryOnDark"
+              isCompact
               onPress={() => navigation.popTo(ROUTES.BUY_UNLOCK_CODE)}
             />
           )}
@@ -81,6 +83,7 @@ export default function UnlockCodeScreen({ navigation, route }) {
               label="Receipt"
               icon="receipt-outline"
               variant="secondaryOnDark"
+              isCompact
               onPress={() => openScreen(ROUTES.PAYMENT, { paymentId: unlockCode.paymentId })}
             />
           )}

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { ROUTES } from '../../../constants/routes';
 import { createId } from '../../../dev/fake-api/fixtureValues';
+import { addPayment, createPayment } from '../../../dev/fake-api/routes/payments';
 import { rootNavigation } from '../../../navigation/rootNavigation';
 import { createProblemResponse, fakeApi, pressButton, renderApp } from '../../../test/renderApp';
 
@@ -46,6 +47,15 @@ it('explains a balance below the minimum instead of offering to pay it', async (
 
   expect(screen.getByText(/below the \$1.00 minimum payment/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Pay $0.40' })).not.toBeOnTheScreen();
+});
+
+it('shows a pending payment instead of offering to pay again', async () => {
+  addPayment(fakeApi.store, createPayment(9, { amountCents: 5000, status: 'pending' }));
+
+  await renderBalance();
+
+  await screen.findByText(/^Your \$50.00 payment will show here/);
+  expect(screen.queryByRole('button', { name: 'Pay $50.00' })).not.toBeOnTheScreen();
 });
 
 it('shows a failure to load the entries as an error', async () => {

@@ -104,6 +104,35 @@ describe('a purchase', () => {
     expect(await screen.findByText('No active device')).toBeOnTheScreen();
   });
 
+  it('is allowed for a suspended, overdue client', async () => {
+    fakeApi.store.client.state = 'suspended';
+    Object.assign(fakeApi.store.account, { pastDueCents: 5000, compliance: 'overdue' });
+    await renderPurchaseForm();
+
+    await pressButton(BUY_LABEL);
+
+    expect(await screen.findByText('Your unlock code')).toBeOnTheScreen();
+  });
+
+  it('is disabled offline', async () => {
+    await renderPurchaseForm();
+    await screen.findByRole('button', { name: BUY_LABEL, disabled: false });
+
+    setNetworkState(OFFLINE);
+
+    expect(screen.getByRole('button', { name: BUY_LABEL })).toBeDisabled();
+  });
+
+  it('does not open the card form offline', async () => {
+    fakeApi.store.paymentMethods = [];
+    await renderPurchaseForm();
+    await screen.findByText(BUY_LABEL);
+
+    setNetworkState(OFFLINE);
+
+    expect(screen.getByRole('button', { name: 'Add a card' })).toBeDisabled();
+  });
+
   it('that is pending opens its code when it settles', async () => {
     const purchase = createPurchase();
     addPayment(fakeApi.store, { ...purchase, status: 'pending', unlockCode: null });
@@ -155,6 +184,14 @@ describe('a code', () => {
     await pressButton('Copy');
 
     expect(Clipboard.setStringAsync).toHaveBeenCalledWith('05827346');
+  });
+
+  it("that is refunded is not offered as valid, although the phone's clock is before its expiry", async () => {
+    addPayment(fakeApi.store, createPurchase()).unlockCode.isRefunded = true;
+
+    await renderPurchaseForm();
+
+    expect(await screen.findByText(BUY_LABEL)).toBeOnTheScreen();
   });
 
   it('that is past its expiry is marked expired', async () => {
