@@ -46,7 +46,10 @@ CREATE INDEX payments_history_index ON payments (client_id, sequence_number DESC
 -- Balance and enrolment payments both draw on the balance, so they share one pending entry.
 CREATE UNIQUE INDEX payments_pending_index ON payments (client_id, (purpose = 'unlock'))
   WHERE status = 'pending';
-CREATE INDEX payments_reconciliation_index ON payments (sequence_number) WHERE status = 'pending';
+-- `settled_at IS NULL` restricts this index to the queries that repeat it. Otherwise the planner,
+-- which usually sees no pending rows, scans it whole to find one client's pending payments.
+CREATE INDEX payments_reconciliation_index ON payments (sequence_number)
+  WHERE status = 'pending' AND settled_at IS NULL;
 CREATE INDEX payments_recheck_index ON payments (sequence_number) WHERE recheck_until IS NOT NULL;
 
 CREATE TABLE refunds (

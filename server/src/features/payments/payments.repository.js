@@ -79,7 +79,8 @@ export async function listPayments(database, clientId, { purpose, cursor, limit 
 export async function listPendingPayments(database, { cursor, limit }) {
   const rows = await database.queryRows(
     `SELECT ${PAYMENT_COLUMNS}, sequence_number FROM ${PAYMENT_TABLES}
-     WHERE status = 'pending' AND sequence_number > $1 ORDER BY sequence_number LIMIT $2`,
+     WHERE status = 'pending' AND settled_at IS NULL AND sequence_number > $1
+     ORDER BY sequence_number LIMIT $2`,
     [cursor, limit + 1],
   );
   return createPage(rows, limit);
