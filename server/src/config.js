@@ -1,9 +1,14 @@
+import { isAbsolute } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import dotenv from 'dotenv';
 import { z } from 'zod';
 
 const requiredText = z.string({ error: 'is required' });
-const httpUrl = z.url({ protocol: /^https?$/, error: 'must be set to an http:// or https:// URL' });
+// The output has no trailing slash, so callers append a path to it.
+const baseUrl = z
+  .url({ protocol: /^https?$/, error: 'must be set to an http:// or https:// URL' })
+  .regex(/^[^?#]*$/, 'must have no query or fragment')
+  .transform((url) => url.replace(/\/+$/, ''));
 
 const databaseSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be set to a postgres:// URL' }),
@@ -11,8 +16,9 @@ const databaseSchema = z.object({
 });
 
 const serverSchema = databaseSchema.extend({
+  LISTEN_ADDRESS: z.union([z.ipv4(), z.ipv6()], 'must be an IP address').default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(4000),
-  PUBLIC_URL: httpUrl,
+  PUBLIC_URL: baseUrl,
   SECRET_KEY: requiredText.min(32, 'must have at least 32 characters'),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(1),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
@@ -21,14 +27,17 @@ const serverSchema = databaseSchema.extend({
 
 const requiredGatewaySchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be set to an smtp:// or smtps:// URL' }),
-  MAIL_FROM: requiredText,
-  HYPERSWITCH_URL: httpUrl,
+  MAIL_FROM: requiredText.includes('@', 'must contain an email address'),
+  HYPERSWITCH_URL: baseUrl,
   HYPERSWITCH_API_KEY: requiredText,
   HYPERSWITCH_WEBHOOK_SECRET: requiredText,
 });
 
 const directoryStoreShape = {
-  FILE_STORE_DIRECTORY: z.string({ error: 'is required unless S3_BUCKET is set' }),
+  // A relative path would resolve inside the release directory, which an upgrade replaces.
+  FILE_STORE_DIRECTORY: z
+    .string({ error: 'is required unless S3_BUCKET is set' })
+    .refine(isAbsolute, 'must be an absolute path'),
 };
 
 // Setting any variable of a group enables the group and makes its other variables required.
@@ -36,19 +45,19 @@ const OPTIONAL_GATEWAY_SHAPES = [
   {
     S3_BUCKET: requiredText,
     S3_REGION: requiredText,
-    S3_ENDPOINT: httpUrl.optional(),
+    S3_ENDPOINT: baseUrl.optional(),
     S3_ACCESS_KEY_ID: requiredText,
     S3_SECRET_ACCESS_KEY: requiredText,
   },
   {
-    KANNEL_URL: httpUrl,
+    KANNEL_URL: baseUrl,
     KANNEL_USERNAME: requiredText,
     KANNEL_PASSWORD: requiredText,
     KANNEL_FROM: requiredText,
     KANNEL_CALLBACK_SECRET: requiredText,
   },
   {
-    ASTERISK_URL: httpUrl,
+    ASTERISK_URL: baseUrl,
     ASTERISK_USERNAME: requiredText,
     ASTERISK_PASSWORD: requiredText,
     ASTERISK_ENDPOINT_TEMPLATE: requiredText.includes('{number}', 'must contain {number}'),
@@ -56,7 +65,7 @@ const OPTIONAL_GATEWAY_SHAPES = [
     ASTERISK_CALLER_ID: requiredText,
   },
   {
-    GORUSH_URL: httpUrl,
+    GORUSH_URL: baseUrl,
     GORUSH_TOKEN: requiredText.optional(),
     GORUSH_IOS_BUNDLE_ID: requiredText,
   },
@@ -88,8 +97,9 @@ export function loadServerConfig(environment = readEnvironment()) {
   const variables = parseEnvironment(serverSchema, environment);
   return {
     database: loadDatabaseConfig(environment),
+    listenAddress: variables.LISTEN_ADDRESS,
     port: variables.PORT,
-    publicUrl: variables.PUBLIC_URL.replace(/\/$/, ''),
+    publicUrl: variables.PUBLIC_URL,
     secretKey: variables.SECRET_KEY,
     trustedProxyCount: variables.TRUSTED_PROXY_COUNT,
     logLevel: variables.LOG_LEVEL,

@@ -10,7 +10,7 @@ const REQUIRED_ENVIRONMENT = {
   HYPERSWITCH_URL: 'https://payments.example.org',
   HYPERSWITCH_API_KEY: 'api-key',
   HYPERSWITCH_WEBHOOK_SECRET: 'webhook-secret',
-  FILE_STORE_DIRECTORY: 'files',
+  FILE_STORE_DIRECTORY: '/var/lib/pacewell/files',
 };
 
 it.each(Object.keys(REQUIRED_ENVIRONMENT))('names %s when the environment is empty', (name) => {
@@ -27,4 +27,20 @@ it('names the missing variable of a partly configured gateway', () => {
   const environment = { ...REQUIRED_ENVIRONMENT, GORUSH_URL: 'https://push.example.org' };
 
   expect(() => loadProductionConfig(environment)).toThrow('GORUSH_IOS_BUNDLE_ID');
+});
+
+it.each([
+  ['FILE_STORE_DIRECTORY', 'files'],
+  ['FILE_STORE_DIRECTORY', '~/files'],
+  ['MAIL_FROM', 'Capital Speed Assist'],
+  ['PUBLIC_URL', 'https://api.example.org/?source=email'],
+  ['LISTEN_ADDRESS', '0.0.0.0:4000'],
+])('refuses %s=%s', (name, value) => {
+  expect(() => loadProductionConfig({ ...REQUIRED_ENVIRONMENT, [name]: value })).toThrow(name);
+});
+
+it("keeps a URL's path without its trailing slash", () => {
+  const environment = { ...REQUIRED_ENVIRONMENT, HYPERSWITCH_URL: 'https://example.org/api/' };
+
+  expect(loadProductionConfig(environment).hyperswitch.url).toBe('https://example.org/api');
 });

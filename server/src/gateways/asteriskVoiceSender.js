@@ -21,7 +21,7 @@ export function createAsteriskVoiceSender(settings) {
         timeout: RING_TIMEOUT_SECONDS,
         formats: 'ulaw',
       });
-      const response = await fetch(new URL(`/ari/channels/${randomUUID()}?${query}`, url), {
+      const response = await fetch(`${url}/ari/channels/${randomUUID()}?${query}`, {
         method: 'POST',
         headers: { Authorization: authorization, 'Content-Type': 'application/json' },
         body: JSON.stringify({ variables: { REMINDER_TEXT: text } }),

@@ -26,7 +26,7 @@ function buildAndroidFields({ title, text, channelId, notificationId, deepLink }
 /** Gorush reports delivery errors only when it runs with `core.sync: true`. */
 export function createGorushPushSender({ url, token: bearerToken, iosBundleId }) {
   async function postNotification(notification) {
-    const response = await fetch(`${url.replace(/\/$/, '')}/api/push`, {
+    const response = await fetch(`${url}/api/push`, {
       method: 'POST',
       headers: {
         'Content-Type': 'application/json',

@@ -12,7 +12,7 @@ class HyperswitchError extends Error {
 /** Returns a function that resolves to the reply's JSON, and rejects for an error reply. */
 export function createHyperswitchClient({ url, apiKey }) {
   return async function sendRequest(method, path, body) {
-    const response = await fetch(url.replace(/\/$/, '') + path, {
+    const response = await fetch(url + path, {
       method,
       headers: { 'api-key': apiKey, 'content-type': 'application/json' },
       body: JSON.stringify(body),

@@ -12,7 +12,7 @@ const UCS2_CODING = '2';
 export function createKannelSmsSender({ url, username, password, from }) {
   return {
     async sendSms({ to, text }) {
-      const response = await fetch(new URL('/cgi-bin/sendsms', url), {
+      const response = await fetch(`${url}/cgi-bin/sendsms`, {
         method: 'POST',
         headers: {
           'Content-Type': 'text/plain; charset=UTF-8',
