@@ -5,6 +5,9 @@ import { Disk } from 'flydrive';
 import { FSDriver } from 'flydrive/drivers/fs';
 import { S3Driver } from 'flydrive/drivers/s3';
 
+const S3_CONNECTION_TIMEOUT_MS = 10_000;
+const S3_IDLE_TIMEOUT_MS = 45_000;
+
 /** Every file of a client is stored under this prefix, so that one call deletes them all. */
 export function getClientKeyPrefix(clientId) {
   return `clients/${clientId}`;
@@ -45,8 +48,13 @@ export function createS3FileStore({ bucket, region, endpoint, accessKeyId, secre
     forcePathStyle: true,
     // The default encodes streams as aws-chunked, which some S3-compatible stores refuse.
     requestChecksumCalculation: 'WHEN_REQUIRED',
-    // Each playing video holds a socket, so the default pool of 50 would block document uploads.
-    requestHandler: { httpAgent: { maxSockets: Infinity }, httpsAgent: { maxSockets: Infinity } },
+    requestHandler: {
+      connectionTimeout: S3_CONNECTION_TIMEOUT_MS,
+      socketTimeout: S3_IDLE_TIMEOUT_MS,
+      // Each playing video holds a socket, so the default pool of 50 would block document uploads.
+      httpAgent: { maxSockets: Infinity },
+      httpsAgent: { maxSockets: Infinity },
+    },
   });
 
   async function getStream(key, range) {

@@ -58,22 +58,22 @@ export function createHyperswitchProcessor({ url, apiKey, webhookSecret }) {
     return resource ?? sendRequest('GET', lookupPath);
   }
 
-  async function findCharge(chargeId) {
-    const payment = await findResource(`/payments/${chargeId}?force_sync=true`);
-    return payment && convertToCharge(payment);
-  }
-
   async function cancelCharge(chargeId) {
     return convertToCharge(await sendRequest('POST', `/payments/${chargeId}/cancel`, {}));
   }
 
   /** The app cannot show a 3-D Secure challenge, so a payment that requires one is cancelled. */
-  async function resolveNewPayment(payment) {
+  async function resolvePayment(payment) {
     if (payment.status !== 'requires_customer_action') return convertToCharge(payment);
     const charge = await cancelCharge(payment.payment_id);
     return charge.status === 'failed'
       ? { ...charge, failureCode: 'AUTHENTICATION_REQUIRED' }
       : charge;
+  }
+
+  async function findCharge(chargeId) {
+    const payment = await findResource(`/payments/${chargeId}?force_sync=true`);
+    return payment && resolvePayment(payment);
   }
 
   /** Resolves to the request fields that select the card, or null if Hyperswitch has no such card. */
@@ -99,12 +99,12 @@ export function createHyperswitchProcessor({ url, apiKey, webhookSecret }) {
     }
     const body = { ...buildPaymentRequest(request), ...cardFields };
     const lookupPath = `/payments/${request.chargeId}?force_sync=true`;
-    return resolveNewPayment(await createResource('/payments', body, lookupPath));
+    return resolvePayment(await createResource('/payments', body, lookupPath));
   }
 
   async function saveCard(card) {
     const payment = await sendRequest('POST', '/payments', buildCardSetupRequest(card));
-    const { status, failureCode } = await resolveNewPayment(payment);
+    const { status, failureCode } = await resolvePayment(payment);
     if (status === 'failed') return { status, failureCode };
     if (status === 'succeeded' && payment.payment_method_id) {
       return { status, processorRef: payment.payment_method_id };

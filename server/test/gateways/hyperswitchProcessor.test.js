@@ -174,6 +174,15 @@ describe('findCharge', () => {
     expect(await processor.findCharge('charge-1')).toMatchObject(expected);
   });
 
+  it('fails a payment that it finds waiting for a 3-D Secure challenge', async () => {
+    const { processor } = await startProcessor(
+      createPaymentReply('requires_customer_action'),
+      createPaymentReply('cancelled'),
+    );
+
+    expect((await processor.findCharge('charge-1')).failureCode).toBe('AUTHENTICATION_REQUIRED');
+  });
+
   it('resolves to null for an unknown payment', async () => {
     const { processor } = await startProcessor(createErrorReply(404, 'HE_02'));
 
