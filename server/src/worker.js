@@ -9,11 +9,11 @@ await runEntryPoint(async () => {
   const { database, logger } = dependencies;
 
   const jobRunner = await startJobRunner(dependencies);
-  logger.info('worker started');
 
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ err: error }) => {
     if (error) logger.error({ err: error }, 'uncaught error');
     await jobRunner.stop();
     await database.close();
   });
+  logger.info('worker started');
 });
