@@ -17,6 +17,8 @@ export async function startLocalSmtpServer(sentMessages, onEmail = () => {}) {
     disableReverseLookup: true,
     onData: (stream, session, callback) => storeEmail(stream).then(() => callback(), callback),
   });
+  // A sender that is killed mid-message emits `error`, which would terminate this process.
+  smtpServer.on('error', () => {});
   const listener = smtpServer.listen(0, '127.0.0.1');
   await once(listener, 'listening');
 
