@@ -45,6 +45,14 @@ export function createContactFormSchema(country) {
   });
 }
 
+/** A field that `client` has not given yet can stay empty, so that one field can be saved alone. */
+export function createProfileFormSchema(client, country) {
+  const fieldEntries = Object.entries(createContactFormSchema(country).shape).map(
+    ([name, schema]) => [name, client[name] ? schema : z.union([schema, z.literal('')])],
+  );
+  return z.object(Object.fromEntries(fieldEntries));
+}
+
 export function createPersonalDetailsFormSchema(country) {
   return z.object({
     firstName: createRequiredTextSchema('Enter your first name', 60),

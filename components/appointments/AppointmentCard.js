@@ -42,7 +42,7 @@ function VisitActions({ appointment }) {
       {calendarMutation.data === 'denied' && (
         <Notice
           variant="warning"
-          message="Pacewell isn't allowed to add to your calendar."
+          message="Calendar access is off."
           actionLabel="Open Settings"
           onAction={openPhoneSettings}
         />

@@ -9,7 +9,7 @@ export default function EnrolmentNotice() {
   return (
     <Notice
       variant="warning"
-      message="Your time is held, but the centre can't install your device until you submit your enrolment."
+      message="The centre can't install your device until you submit your enrolment."
       actionLabel="Continue enrolment"
       onAction={() => navigation.popTo(ROUTES.ENROLMENT)}
     />

@@ -99,7 +99,7 @@ export default function ReminderSettings({ appointment }) {
       {isReminderPhoneMissing(displayedAppointment) && (
         <Notice
           variant="warning"
-          message="We need your mobile number to text or call you."
+          message="Texts and calls need your mobile number."
           actionLabel="Add your number"
           onAction={() => navigation.navigate(ROUTES.EDIT_PROFILE)}
         />

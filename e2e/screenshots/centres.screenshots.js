@@ -1,3 +1,4 @@
+import { listActiveCentres } from '../../server/src/features/centres/centres.repository.js';
 import { addDuration } from '../../server/src/utils/dates.js';
 import { createCentre } from '../../server/test/factories/centres.js';
 import { createClient } from '../../server/test/factories/clients.js';
@@ -99,11 +100,12 @@ test('centres, details of an unlisted centre without data', async ({
   server,
   captureQueryStates,
 }) => {
-  const centre = await createCentre({ name: 'Aldie' });
+  const centres = await listActiveCentres(server.dependencies.database);
+  const centre = centres.find(({ name }) => name === 'Alexandria');
   await denyLocation(page);
   await captureQueryStates('centres-details', `/centres/${centre.id}`, async () => {
     await openCentresAs(app, 'installed');
-    await openCentre(page, 'Aldie');
+    await openCentre(page, centre.name);
     await page.route(`${server.apiUrl}/centres`, (route) => route.fulfill({ json: { items: [] } }));
     // Reconnecting refetches the list once it is stale.
     await app.setOffline(true);

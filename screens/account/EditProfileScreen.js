@@ -18,13 +18,13 @@ import { ROUTES } from '../../constants/routes';
 import { useProfile, useUpdateProfile } from '../../hooks/useProfile';
 import { useProgramSettings } from '../../hooks/useProgramSettings';
 import { showSuccessToast } from '../../services/feedback';
-import { createContactFormSchema, getContactFormValues } from '../../utils/personalDetailsForm';
+import { createProfileFormSchema, getContactFormValues } from '../../utils/personalDetailsForm';
 
 const TITLE = 'Profile';
 
 function ProfileForm({ client, country, onChangeEmail }) {
   const profileUpdate = useUpdateProfile();
-  const schema = useMemo(() => createContactFormSchema(country), [country]);
+  const schema = useMemo(() => createProfileFormSchema(client, country), [client, country]);
   const form = useForm({
     resolver: zodResolver(schema),
     mode: 'onTouched',

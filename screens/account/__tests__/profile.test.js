@@ -29,6 +29,25 @@ describe('profile', () => {
     expect(fakeApi.store.client.phone).toBe('+12025550188');
   });
 
+  it('saves a first phone number before the address is given', async () => {
+    Object.assign(fakeApi.store.client, { phone: null, addressLine: null });
+    await renderApp({ routeName: ROUTES.EDIT_PROFILE });
+
+    await fillField('Mobile number', '202.555.0188');
+    await pressButton('Save changes');
+
+    expect(await screen.findByText('Your profile is saved')).toBeOnTheScreen();
+  });
+
+  it('explains an incomplete first phone number', async () => {
+    fakeApi.store.client.phone = null;
+    await renderApp({ routeName: ROUTES.EDIT_PROFILE });
+
+    await fillField('Mobile number', '555-01');
+
+    expect(await screen.findByText(/^Enter the full number/)).toBeOnTheScreen();
+  });
+
   it('sends only the changed fields', async () => {
     await editCity();
 
