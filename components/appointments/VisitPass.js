@@ -4,7 +4,7 @@ import { useHome } from '../../hooks/useHome';
 import { COLORS, RADII, SPACING } from '../../styles/tokens';
 import { formatRelativeDay } from '../../utils/appointments';
 import { DATE_FORMATS, formatCentreTime } from '../../utils/dates';
-import { formatFullName, joinDetails } from '../../utils/text';
+import { formatFullName } from '../../utils/text';
 import AppText from '../common/AppText';
 import DialRings from '../common/DialRings';
 import NavyGradient from '../common/NavyGradient';
@@ -25,8 +25,11 @@ export default function VisitPass({ appointment, now, children }) {
         <AppText variant="section" color={COLORS.onDark}>
           {`${formatRelativeDay(startsAt, now)}, ${time} ${timeZoneLabel}`}
         </AppText>
-        <AppText color={COLORS.onDarkSecondary} numberOfLines={2}>
-          {joinDetails(centre.name, client && formatFullName(client))}
+        <AppText color={COLORS.onDarkSecondary} numberOfLines={1}>
+          {centre.name}
+        </AppText>
+        <AppText color={COLORS.onDarkSecondary} numberOfLines={1}>
+          {client && formatFullName(client)}
         </AppText>
       </NavyGradient>
       <View style={styles.body}>{children}</View>
