@@ -1,8 +1,9 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import * as SplashScreen from 'expo-splash-screen';
 import BackgroundQueries from '../components/BackgroundQueries';
+import OfflineAnnouncement from '../components/common/OfflineAnnouncement';
+import SheetProvider from '../components/common/SheetProvider';
 import PushListener from '../components/inbox/PushListener';
 import { ROUTES } from '../constants/routes';
 import { DocumentUploadProvider } from '../context/DocumentUploadContext';
@@ -27,22 +28,22 @@ const NEW_CLIENT_STATE = { routes: [{ name: ROUTES.TABS }, { name: ROUTES.ENROLM
 
 function SignedOutStack() {
   return (
-    <BottomSheetModalProvider>
+    <SheetProvider>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name={ROUTES.WELCOME} component={WelcomeScreen} />
         <Stack.Screen name={ROUTES.SIGN_IN_EMAIL} component={SignInEmailScreen} />
         <Stack.Screen name={ROUTES.SIGN_IN_CODE} component={SignInCodeScreen} />
       </Stack.Navigator>
-    </BottomSheetModalProvider>
+    </SheetProvider>
   );
 }
 
-// A sheet renders at BottomSheetModalProvider, so every context that it reads must be above that.
+// A sheet renders at SheetProvider, so every context that it reads must be above that.
 function SignedInStack() {
   return (
     <EnrolmentDraftProvider>
       <DocumentUploadProvider>
-        <BottomSheetModalProvider>
+        <SheetProvider>
           <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
             <Stack.Screen name={ROUTES.TABS} component={MainTabs} />
             {Object.entries(STACK_SCREENS).map(([name, component]) => (
@@ -51,7 +52,7 @@ function SignedInStack() {
           </Stack.Navigator>
           <BackgroundQueries />
           <PushListener />
-        </BottomSheetModalProvider>
+        </SheetProvider>
       </DocumentUploadProvider>
     </EnrolmentDraftProvider>
   );
@@ -69,6 +70,7 @@ export default function AppNavigator() {
       onReady={SplashScreen.hide}
     >
       {session ? <SignedInStack /> : <SignedOutStack />}
+      <OfflineAnnouncement />
     </NavigationContainer>
   );
 }

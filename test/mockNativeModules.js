@@ -22,9 +22,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 68 }),
 }));
 
-// The official mock renders the content of a closed sheet.
+// The official mock renders the content of a closed sheet, and not through the provider's portal.
 jest.mock('@gorhom/bottom-sheet', () => {
   const officialMock = require('@gorhom/bottom-sheet/mock');
+  const { Portal, PortalProvider } = require('@gorhom/portal');
 
   class BottomSheetModal extends officialMock.BottomSheetModal {
     state = { isPresented: false };
@@ -38,9 +39,14 @@ jest.mock('@gorhom/bottom-sheet', () => {
     }
 
     render() {
-      return this.state.isPresented ? super.render() : null;
+      return this.state.isPresented ? <Portal>{super.render()}</Portal> : null;
     }
   }
 
-  return { __esModule: true, ...officialMock, BottomSheetModal };
+  return {
+    __esModule: true,
+    ...officialMock,
+    BottomSheetModal,
+    BottomSheetModalProvider: PortalProvider,
+  };
 });

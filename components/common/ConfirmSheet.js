@@ -35,7 +35,7 @@ export default function ConfirmSheet({
   }
 
   return (
-    <Sheet isOpen={isOpen} onClose={handleClose}>
+    <Sheet isOpen={isOpen} onClose={handleClose} accessibilityLabel={title}>
       <View style={styles.summary}>
         <IconTile icon={icon} variant={variant} size={60} />
         <AppText role="heading" variant="title" isCentered style={styles.title}>

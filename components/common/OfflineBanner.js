@@ -19,7 +19,7 @@ export default function OfflineBanner() {
   if (!isOffline) return null;
 
   return (
-    <View accessible role="alert" aria-live="polite" style={styles.banner}>
+    <View accessible role="alert" style={styles.banner}>
       <Icon name="cloud-offline" size={18} color={COLORS.accent} />
       <AppText variant="captionStrong" color={COLORS.onDark}>
         Offline

@@ -1,17 +1,33 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAdapters } from '../../context/AdaptersContext';
 import { TextInputContext } from '../../context/TextInputContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { COLORS, RADII, SPACING } from '../../styles/tokens';
 import AppText from './AppText';
 import IconButton from './IconButton';
+import { useSheetRegistration } from './SheetProvider';
+
+// By default a screen reader stops at each of the library's views and calls it "Bottom Sheet", and
+// on iOS the container hides the controls inside it.
+const DECORATIVE_PROPS = { accessible: false, accessibilityRole: null, accessibilityLabel: null };
+
+function Background({ style }) {
+  return <View style={[style, styles.background]} />;
+}
+
+function Handle() {
+  return <View style={styles.handle} />;
+}
 
 function Backdrop({ style, ...backdropProps }) {
   return (
     <BottomSheetBackdrop
       {...backdropProps}
+      {...DECORATIVE_PROPS}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={0.55}
@@ -21,16 +37,36 @@ function Backdrop({ style, ...backdropProps }) {
 }
 
 /** A modal bottom sheet sized to its content. `children` are mounted only while it is shown. */
-export default function Sheet({ isOpen, onClose, title, isContentDraggable = true, children }) {
+export default function Sheet({
+  isOpen,
+  onClose,
+  title,
+  accessibilityLabel = title,
+  isContentDraggable = true,
+  children,
+}) {
+  const navigation = useNavigation();
   const modalRef = useRef(null);
   const isPresentedRef = useRef(false);
   const insets = useSafeAreaInsets();
   const { SheetTextInput } = useAdapters();
+  useSheetRegistration(isOpen);
+  useAnnouncement(isOpen ? accessibilityLabel : null);
 
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
+  const requestClose = useEffectEvent(onClose);
+  useEffect(() => {
+    if (!isOpen) return undefined;
+    // A sheet renders above the navigator, so it would otherwise cover the next screen.
+    const removeBlurListener = navigation.addListener('blur', () => requestClose());
+    const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      requestClose();
+      return true;
+    });
+    return () => {
+      removeBlurListener();
+      backSubscription.remove();
+    };
+  }, [isOpen, navigation]);
 
   useEffect(() => {
     if (!isOpen) return undefined;
@@ -38,9 +74,7 @@ export default function Sheet({ isOpen, onClose, title, isContentDraggable = tru
     Keyboard.dismiss();
     modal.present();
     isPresentedRef.current = true;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     return () => {
-      subscription.remove();
       Keyboard.dismiss();
       // Dismissing a modal that a swipe has already dismissed keeps it from opening again.
       if (isPresentedRef.current) modal.dismiss();
@@ -59,21 +93,19 @@ export default function Sheet({ isOpen, onClose, title, isContentDraggable = tru
     <BottomSheetModal
       ref={modalRef}
       onDismiss={handleDismiss}
-      // By default the sheet is one accessibility element, which hides its controls on iOS.
-      accessible={false}
+      {...DECORATIVE_PROPS}
       stackBehavior="push"
       enableContentPanningGesture={isContentDraggable}
       topInset={insets.top + SPACING.sm}
       keyboardBlurBehavior="restore"
       backdropComponent={Backdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      backgroundComponent={Background}
+      handleComponent={Handle}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
           role="dialog"
-          aria-modal
-          aria-label={title}
+          aria-label={accessibilityLabel}
           onAccessibilityEscape={onClose}
           style={[styles.content, { paddingBottom: insets.bottom + SPACING.gutter }]}
         >
@@ -100,12 +132,18 @@ export default function Sheet({ isOpen, onClose, title, isContentDraggable = tru
 const styles = StyleSheet.create({
   backdrop: { backgroundColor: COLORS.navy },
   background: {
-    borderRadius: 0,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     backgroundColor: COLORS.surface,
   },
-  handle: { width: 40, height: 5, backgroundColor: COLORS.disabled },
+  handle: {
+    width: 40,
+    height: 5,
+    alignSelf: 'center',
+    margin: 10,
+    borderRadius: RADII.pill,
+    backgroundColor: COLORS.disabled,
+  },
   content: { gap: SPACING.section, paddingHorizontal: SPACING.gutter },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   title: { flex: 1, fontSize: 22, lineHeight: 28 },

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { COLORS, RADII, SHADOWS, SPACING } from '../../styles/tokens';
@@ -7,6 +8,7 @@ import Icon from './Icon';
 
 // Clears the header, so that a toast never covers the back button.
 const TOP_OFFSET = 62;
+const NO_ANIMATION = { type: 'timing', duration: 0 };
 
 function ToastMessage({ icon, iconColor, message }) {
   return (
@@ -30,7 +32,16 @@ const TOAST_TYPES = {
 
 export default function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_TYPES} topOffset={insets.top + TOP_OFFSET} visibilityTime={3000} />;
+  const isMotionReduced = useReducedMotion();
+
+  return (
+    <Toast
+      config={TOAST_TYPES}
+      topOffset={insets.top + TOP_OFFSET}
+      visibilityTime={3000}
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
