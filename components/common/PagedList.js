@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { COLORS, SPACING } from '../../styles/tokens';
@@ -43,6 +44,7 @@ export default function PagedList({
   getGroupTitle,
   renderRow,
 }) {
+  const insets = useSafeAreaInsets();
   const refreshProps = usePullToRefresh();
   const items = query.data ?? [];
 
@@ -87,13 +89,13 @@ export default function PagedList({
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { paddingBottom: SPACING.xl + insets.bottom }]}
       {...refreshProps}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.xs, paddingBottom: SPACING.xl },
+  content: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.xs },
   section: { gap: SPACING.section, paddingBottom: SPACING.section },
 });
