@@ -1,14 +1,13 @@
 import { useFonts } from 'expo-font';
-import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import AppErrorBoundary from './components/common/AppErrorBoundary';
 import ToastHost from './components/common/ToastHost';
 import { AdaptersContext } from './context/AdaptersContext';
 import { ServerDataProvider } from './context/ServerDataProvider';
 import { SessionProvider } from './context/SessionContext';
 import AppNavigator from './navigation/AppNavigator';
-import CrashScreen from './screens/CrashScreen';
 import { FONT_FILES } from './styles/fontFiles';
 
 export default function App({ adapters, apiUrl }) {
@@ -19,15 +18,15 @@ export default function App({ adapters, apiUrl }) {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <KeyboardProvider>
-          <ErrorBoundary FallbackComponent={CrashScreen}>
-            <AdaptersContext value={adapters}>
+          <AdaptersContext value={adapters}>
+            <AppErrorBoundary>
               <ServerDataProvider apiUrl={apiUrl}>
                 <SessionProvider>
                   <AppNavigator />
                 </SessionProvider>
               </ServerDataProvider>
-            </AdaptersContext>
-          </ErrorBoundary>
+            </AppErrorBoundary>
+          </AdaptersContext>
           <ToastHost />
         </KeyboardProvider>
       </SafeAreaProvider>

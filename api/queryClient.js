@@ -1,6 +1,8 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { MutationCache, QueryClient } from '@tanstack/react-query';
 
+export const QUERY_CACHE_KEY = 'query-cache';
+
 const STALE_TIME_MS = 30_000;
 const PERSIST_THROTTLE_MS = 250;
 
@@ -42,7 +44,7 @@ export function createPersistOptions(keyValueStore) {
   return {
     persister: createAsyncStoragePersister({
       storage: keyValueStore,
-      key: 'query-cache',
+      key: QUERY_CACHE_KEY,
       throttleTime: PERSIST_THROTTLE_MS,
     }),
     maxAge: Infinity,

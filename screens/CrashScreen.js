@@ -1,4 +1,5 @@
 import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MessageCard from '../components/common/MessageCard';
@@ -12,6 +13,7 @@ export default function CrashScreen({ resetErrorBoundary }) {
 
   return (
     <View style={styles.screen}>
+      <StatusBar style="dark" />
       <MessageCard
         icon="warning-outline"
         variant="danger"
