@@ -11,6 +11,8 @@ function subscribeToConnectivity(apiUrl) {
   NetInfo.configure({
     reachabilityUrl: `${apiUrl}/health`,
     reachabilityTest: async (response) => response.ok,
+    // Android's own test fails on some VPNs and filtered networks that do reach the API.
+    useNativeReachability: false,
   });
   // NetInfo reports null until it knows, which is not offline.
   return NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
@@ -18,11 +20,20 @@ function subscribeToConnectivity(apiUrl) {
   });
 }
 
-function subscribeToAppState() {
-  const subscription = AppState.addEventListener('change', (appState) => {
+function subscribeToDeviceState(apiUrl) {
+  let unsubscribeFromConnectivity = subscribeToConnectivity(apiUrl);
+  const appStateSubscription = AppState.addEventListener('change', (appState) => {
     focusManager.setFocused(appState === 'active');
+    if (appState !== 'active') return;
+    // A suspended app misses network changes, and its reachability request times out.
+    unsubscribeFromConnectivity();
+    unsubscribeFromConnectivity = subscribeToConnectivity(apiUrl);
   });
-  return () => subscription.remove();
+
+  return () => {
+    appStateSubscription.remove();
+    unsubscribeFromConnectivity();
+  };
 }
 
 /** Provides the persisted query cache, which refreshes at launch, on foreground and on reconnection. */
@@ -32,8 +43,7 @@ export function ServerDataProvider({ apiUrl, children }) {
   const [persistOptions] = useState(() => createPersistOptions(keyValueStore));
 
   useEffect(() => setApiUrl(apiUrl), [apiUrl]);
-  useEffect(() => subscribeToConnectivity(apiUrl), [apiUrl]);
-  useEffect(() => subscribeToAppState(), []);
+  useEffect(() => subscribeToDeviceState(apiUrl), [apiUrl]);
 
   return (
     <PersistQueryClientProvider
