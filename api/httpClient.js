@@ -37,10 +37,18 @@ function getAuthorizationHeader() {
   return credentials && `Bearer ${credentials.token}`;
 }
 
+// A failed download's problem document arrives as bytes.
+function readErrorBody({ config, headers, data }) {
+  const isProblemDocument = headers['content-type']?.includes('json');
+  if (config.responseType !== 'arraybuffer' || !isProblemDocument) return data;
+  return JSON.parse(new TextDecoder().decode(data));
+}
+
 // An axios error holds the request body, which can be a card number, so it is never passed on.
 function convertToApiError({ response, message }) {
   if (!response) return new ApiError({ problem: { code: 'NETWORK_ERROR', detail: message } });
-  const problem = response.data?.code ? response.data : { code: 'HTTP_ERROR', detail: message };
+  const body = readErrorBody(response);
+  const problem = body?.code ? body : { code: 'HTTP_ERROR', detail: message };
   return new ApiError({ status: response.status, problem });
 }
 
