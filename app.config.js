@@ -1,5 +1,11 @@
 const NAVY = '#0E1D3B';
 const applicationId = process.env.APPLICATION_ID ?? 'app.pacewell.driver';
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+
+// Expo CLI sets NODE_ENV=production when it bundles a release.
+if (process.env.NODE_ENV === 'production' && !apiUrl?.startsWith('https://')) {
+  throw new Error(`EXPO_PUBLIC_API_URL=${apiUrl} must be an https:// URL in a release build`);
+}
 
 module.exports = {
   name: 'Pacewell',
@@ -7,10 +13,11 @@ module.exports = {
   scheme: 'pacewell',
   version: require('./package.json').version,
   orientation: 'portrait',
+  // Android applies this through expo-system-ui.
+  userInterfaceStyle: 'light',
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: applicationId,
-    userInterfaceStyle: 'light',
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -19,7 +26,14 @@ module.exports = {
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: NAVY },
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    // WRITE_EXTERNAL_STORAGE stays: expo-image-picker's camera requires it before Android 10.
+    blockedPermissions: [
+      'android.permission.ACCESS_FINE_LOCATION',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+    ],
   },
   plugins: [
     [
@@ -41,7 +55,8 @@ module.exports = {
         locationWhenInUsePermission: 'Pacewell uses your location to list the nearest centres.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // expo-location and Reanimated link Core Motion, so App Store Connect requires this text.
+        motionUsagePermission: 'Pacewell does not read your motion or fitness activity.',
       },
     ],
     [

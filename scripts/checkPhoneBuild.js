@@ -1,7 +1,7 @@
 // Checks the output of `npm run export:phone`, and the permissions that the native projects declare.
 const assert = require('node:assert/strict');
 const { execFileSync } = require('node:child_process');
-const { readFileSync, statSync } = require('node:fs');
+const { existsSync, readFileSync, statSync } = require('node:fs');
 const path = require('node:path');
 
 const OUTPUT_DIRECTORY = 'build/phone';
@@ -11,10 +11,25 @@ const EXPECTED_IOS_PERMISSIONS = [
   'NSCalendarsUsageDescription',
   'NSCalendarsWriteOnlyAccessUsageDescription',
   'NSCameraUsageDescription',
+  // expo-dev-client adds this key, and its build phase removes it from a release.
+  'NSLocalNetworkUsageDescription',
   'NSLocationWhenInUseUsageDescription',
+  'NSMotionUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
-const EXPECTED_ANDROID_PERMISSIONS = ['ACCESS_COARSE_LOCATION', 'INTERNET', 'VIBRATE'];
+const EXPECTED_ANDROID_PERMISSIONS = [
+  'ACCESS_COARSE_LOCATION',
+  'ACCESS_NETWORK_STATE',
+  'ACCESS_WIFI_STATE',
+  'CAMERA',
+  'INTERNET',
+  'POST_NOTIFICATIONS',
+  'READ_CALENDAR',
+  'RECEIVE_BOOT_COMPLETED',
+  'VIBRATE',
+  'WRITE_CALENDAR',
+  'WRITE_EXTERNAL_STORAGE',
+];
 
 function readJson(filePath) {
   return JSON.parse(readFileSync(filePath, 'utf8'));
@@ -36,6 +51,30 @@ function checkBundle(platform) {
   console.log(`${platform}: ${(sizeBytes / 1e6).toFixed(2)} MB of Hermes bytecode, no dev code`);
 }
 
+function listLibraryPermissions(packageName) {
+  const manifestPath = path.join(
+    'node_modules',
+    packageName,
+    'android/src/main/AndroidManifest.xml',
+  );
+  if (!existsSync(manifestPath)) return [];
+  const matches = readFileSync(manifestPath, 'utf8').matchAll(
+    /<uses-permission\s+android:name="(.+?)"/g,
+  );
+  return Array.from(matches, ([, permission]) => permission);
+}
+
+/** Merges the app's manifest with those of its npm dependencies, as the Android build does. */
+function listAndroidPermissions(appManifest) {
+  const { dependencies } = readJson('package.json');
+  const permissions = new Set(Object.keys(dependencies).flatMap(listLibraryPermissions));
+  for (const { $: attributes } of appManifest['uses-permission']) {
+    if (attributes['tools:node'] === 'remove') permissions.delete(attributes['android:name']);
+    else permissions.add(attributes['android:name']);
+  }
+  return [...permissions].map((permission) => permission.replace('android.permission.', ''));
+}
+
 function checkPermissions() {
   const commandArguments = [
     require.resolve('expo/bin/cli'),
@@ -50,15 +89,13 @@ function checkPermissions() {
   const iosPermissions = Object.keys(ios.infoPlist).filter((key) =>
     key.endsWith('UsageDescription'),
   );
-  const androidPermissions = android.manifest.manifest['uses-permission']
-    .filter(({ $: attributes }) => attributes['tools:node'] !== 'remove')
-    .map(({ $: attributes }) => attributes['android:name'].replace('android.permission.', ''));
+  const androidPermissions = listAndroidPermissions(android.manifest.manifest);
 
   assert.deepEqual(
     { ios: iosPermissions.sort(), android: androidPermissions.sort() },
     { ios: EXPECTED_IOS_PERMISSIONS, android: EXPECTED_ANDROID_PERMISSIONS },
   );
-  console.log('The app config declares only the expected permissions.');
+  console.log('The app and its libraries declare only the expected permissions.');
 }
 
 checkBundle('ios');
