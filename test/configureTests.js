@@ -14,6 +14,16 @@ configure({ asyncUtilTimeout: 20_000 });
 // Replies arrive over real HTTP at any time, also between two steps of a test.
 notifyManager.setNotifyFunction((notifyObservers) => act(notifyObservers));
 
+// So do timers and animation frames, in which the tab navigator and FlashList update their state.
+const setNodeTimeout = global.setTimeout;
+global.setTimeout = function setTimeoutInAct(callback, delayMs, ...callbackArguments) {
+  return setNodeTimeout(() => {
+    act(() => {
+      callback(...callbackArguments);
+    });
+  }, delayMs);
+};
+
 // A query's retry or garbage collection timer must not keep the test process alive.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
