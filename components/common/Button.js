@@ -34,7 +34,7 @@ export default function Button({
   return (
     <Touchable
       aria-label={accessibilityLabel ?? label}
-      aria-busy={isLoading}
+      aria-busy={Boolean(isLoading)}
       disabled={Boolean(isDisabled || isLoading)}
       onPress={onPress}
       style={[styles.button, isCompact && styles.compact, surfaceStyle, style]}

@@ -1,7 +1,9 @@
 import { runInThisContext } from 'node:vm';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { NavigationContainer } from '@react-navigation/native';
 import { act, renderAsync, screen, userEvent } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import SheetProvider from '../../components/common/SheetProvider';
 import { AdaptersContext } from '../../context/AdaptersContext';
 import DatePicker from '../DatePicker';
 
@@ -29,13 +31,17 @@ async function renderPicker({ isOpen = true } = {}) {
   const callbacks = { onSelect: jest.fn(), onCancel: jest.fn() };
   await renderAsync(
     <AdaptersContext value={{}}>
-      <DatePicker
-        isOpen={isOpen}
-        title="Date of birth"
-        initialDate="1994-03-14"
-        maximumDate="2027-01-11"
-        {...callbacks}
-      />
+      <NavigationContainer>
+        <SheetProvider>
+          <DatePicker
+            isOpen={isOpen}
+            title="Date of birth"
+            initialDate="1994-03-14"
+            maximumDate="2027-01-11"
+            {...callbacks}
+          />
+        </SheetProvider>
+      </NavigationContainer>
     </AdaptersContext>,
   );
   return callbacks;
