@@ -1,3 +1,5 @@
+// Each upload to a store needs a higher number than the last.
+const BUILD_NUMBER = 1;
 const NAVY = '#0E1D3B';
 const applicationId = process.env.APPLICATION_ID ?? 'app.pacewell.driver';
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -18,10 +20,12 @@ module.exports = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: applicationId,
+    buildNumber: String(BUILD_NUMBER),
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: applicationId,
+    versionCode: BUILD_NUMBER,
     // A restored backup holds secure store data that the new phone's keystore cannot decrypt.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: NAVY },
