@@ -6603,6 +6603,7 @@ paths:
     post:
       operationId: addNote
       summary: Add a note
+      description: Repeating the newest note while it is editable returns that note.
       tags:
         - Client
       security:

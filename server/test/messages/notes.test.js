@@ -49,6 +49,27 @@ describe('adding', () => {
     expect(response.status).toBe(expectedStatus);
   });
 
+  it('stores one note for a repeated request', async () => {
+    const client = await createClient();
+
+    await Promise.all([postNote(client, 'Hello'), postNote(client, 'Hello')]);
+
+    expect(await listNotes(client)).toHaveLength(1);
+  });
+
+  it.each([
+    ['has another body', { body: 'Goodbye' }],
+    ['is a staff note', { authorRole: 'staff' }],
+    ['is 24 hours old', { createdAt: '2027-01-10T15:00:00Z' }],
+  ])('stores a second note when the newest %s', async (description, overrides) => {
+    const client = await createClient();
+    await createNote(client, { body: 'Hello', ...overrides });
+
+    await postNote(client, 'Hello');
+
+    expect(await listNotes(client)).toHaveLength(2);
+  });
+
   it('is refused for a closed account', async () => {
     const response = await postNote(await createClient({ state: 'closed' }), 'Hello');
 

@@ -34,6 +34,13 @@ export async function listClientAuthoredNotes(database, { cursor, limit }) {
   return createPage(rows, limit);
 }
 
+export function findNewestNote(database, clientId) {
+  return database.queryRow(
+    `SELECT ${NOTE_COLUMNS} FROM notes WHERE client_id = $1 ORDER BY sequence_number DESC LIMIT 1`,
+    [clientId],
+  );
+}
+
 export function findNoteForUpdate(transaction, clientId, noteId) {
   return transaction.queryRow(
     `SELECT ${NOTE_COLUMNS} FROM notes WHERE client_id = $1 AND id = $2 FOR UPDATE`,

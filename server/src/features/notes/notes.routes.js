@@ -24,6 +24,7 @@ export const notesRoutes = [
     path: '/notes',
     operationId: 'addNote',
     summary: 'Add a note',
+    description: 'Repeating the newest note while it is editable returns that note.',
     access: 'client',
     allowedStates: OPEN_STATES,
     body: noteInputSchema,

@@ -4,7 +4,13 @@ import { assertClientState, OPEN_STATES } from '../clients/clientStates.js';
 import { lockAccount } from '../ledger/ledger.service.js';
 import { DEEP_LINKS } from '../notifications/deepLinks.js';
 import { createNotification } from '../notifications/notifications.service.js';
-import { deleteNote, findNoteForUpdate, insertNote, updateNoteBody } from './notes.repository.js';
+import {
+  deleteNote,
+  findNewestNote,
+  findNoteForUpdate,
+  insertNote,
+  updateNoteBody,
+} from './notes.repository.js';
 
 async function lockEditableNote(transaction, clientId, noteId) {
   const note = requireRecord(
@@ -20,9 +26,16 @@ async function lockEditableNote(transaction, clientId, noteId) {
   }
 }
 
+function isRepeatedNote(note, body) {
+  return note?.authorRole === 'client' && note.body === body && !hasPassed(note.editDeadlineAt);
+}
+
+/** Repeating the newest note returns it, so a retry after a lost reply is safe. */
 export function addClientNote(database, clientId, body) {
   return database.runTransaction(async (transaction) => {
     assertClientState(await lockAccount(transaction, clientId), OPEN_STATES);
+    const newestNote = await findNewestNote(transaction, clientId);
+    if (isRepeatedNote(newestNote, body)) return newestNote;
     return insertNote(transaction, { clientId, authorRole: 'client', body });
   });
 }
