@@ -64,7 +64,7 @@ li {
   gap: 8px 12px;
 }
 li span {
-  flex: 1 1 200px;
+  flex: 1 1 140px;
 }
 button,
 input[type='text'] {
