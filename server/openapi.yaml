@@ -3659,7 +3659,7 @@ paths:
               schema:
                 $ref: "#/components/schemas/Problem"
         "409":
-          description: TOO_MANY_CARDS
+          description: TOO_MANY_CARDS, CLIENT_ERASED
           content:
             application/problem+json:
               schema:

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it, vi } from 'vitest';
+import { TEST_CARDS } from '../../dev/gateways/testCards.js';
 import { PermanentDeliveryError } from '../../src/gateways/deliveryErrors.js';
 import { countStoredFiles } from '../documents/uploadSupport.js';
 import { createAppointment } from '../factories/appointments.js';
@@ -184,4 +185,32 @@ it('replies 404 for a request that the client cancelled', async () => {
   await requestAs(client).delete('/me/deletion-request');
 
   expect((await postComplete(request)).status).toBe(404);
+});
+
+/** Completes the deletion of `client` just before the next call of a gateway's method. */
+function deleteAccountBeforeCall(client, gateway, methodName) {
+  const callGateway = gateway[methodName];
+  vi.spyOn(gateway, methodName).mockImplementationOnce(async (...callArguments) => {
+    await deleteAccount(client);
+    return callGateway(...callArguments);
+  });
+}
+
+it('keeps no card that was being saved during the deletion', async () => {
+  const client = await createClient();
+  deleteAccountBeforeCall(client, paymentProcessor, 'saveCard');
+  const card = { number: TEST_CARDS.success.number, expMonth: 8, expYear: 2030, cvc: '123' };
+
+  await requestAs(client).post('/payment-methods').send(card).expect(409);
+
+  expect(await listRows('payment_methods')).toEqual([]);
+});
+
+it('keeps no account record that was being rendered during the deletion', async () => {
+  const client = await createClient();
+  deleteAccountBeforeCall(client, dependencies.fileStore, 'putBuffer');
+
+  await requestAs(client).post('/account-records').expect(404);
+
+  expect(await countStoredFiles()).toBe(0);
 });

@@ -6,6 +6,7 @@ import { addDuration } from '../../utils/dates.js';
 import { generateToken, hashToken } from '../../utils/tokens.js';
 import { findClientImport } from '../clients/clientImport.repository.js';
 import { findClient } from '../clients/clients.repository.js';
+import { isErasedEmail } from '../clients/erasedClients.js';
 import { listDevices } from '../devices/devices.repository.js';
 import { findAccount } from '../ledger/accounts.repository.js';
 import { lockAccount } from '../ledger/ledger.service.js';
@@ -54,6 +55,18 @@ async function loadAccountSnapshot(transaction, clientId) {
   };
 }
 
+async function deleteRecordWithFile({ database, fileStore }, record) {
+  await fileStore.deleteFile(getStorageKey(record));
+  await deleteAccountRecord(database, record.id);
+}
+
+function isClientErased(database, clientId) {
+  return database.runTransaction(async (transaction) => {
+    await lockAccount(transaction, clientId);
+    return isErasedEmail((await findClient(transaction, clientId)).email);
+  });
+}
+
 /** The verification token appears only in the PDF. The database holds its hash. */
 export async function createAccountRecord({ config, database, fileStore }, clientId) {
   await consumeRateLimit(database, CREATION_LIMIT, clientId);
@@ -76,6 +89,12 @@ export async function createAccountRecord({ config, database, fileStore }, clien
   const content = buildAccountRecordContent(snapshot, record, verificationUrl);
   const bytes = await renderPdf(snapshot.settings, content);
   await fileStore.putBuffer(getStorageKey(record), bytes, { contentType: PDF_CONTENT_TYPE });
+
+  // An erasure that committed during rendering has missed this record.
+  if (await isClientErased(database, clientId)) {
+    await deleteRecordWithFile({ database, fileStore }, record);
+    throw new NotFoundError(`clientId=${clientId} was erased`);
+  }
   return { id: record.id, recordNo: formatRecordNo(record), createdAt, expiresAt };
 }
 
@@ -103,9 +122,6 @@ export async function deleteExpiredRecords({ database, fileStore }) {
   let records;
   do {
     records = await listExpiredRecords(database, DELETION_BATCH_SIZE);
-    for (const record of records) {
-      await fileStore.deleteFile(getStorageKey(record));
-      await deleteAccountRecord(database, record.id);
-    }
+    for (const record of records) await deleteRecordWithFile({ database, fileStore }, record);
   } while (records.length === DELETION_BATCH_SIZE);
 }

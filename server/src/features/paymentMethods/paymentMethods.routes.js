@@ -27,7 +27,7 @@ export const paymentMethodsRoutes = [
     status: 201,
     response: paymentMethodSchema,
     errors: {
-      409: ['TOO_MANY_CARDS'],
+      409: ['TOO_MANY_CARDS', 'CLIENT_ERASED'],
       422: ['CARD_EXPIRED', 'CARD_REFUSED'],
       503: ['CARD_NOT_SAVED'],
     },

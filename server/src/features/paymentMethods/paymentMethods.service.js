@@ -4,6 +4,7 @@ import { LIMITS } from '../../limits.js';
 import { getToday } from '../../utils/dates.js';
 import { formatFullName } from '../clients/clientFormatting.js';
 import { findClient } from '../clients/clients.repository.js';
+import { assertNotErased } from '../clients/erasedClients.js';
 import { lockAccount } from '../ledger/ledger.service.js';
 import { getProgramDate, getProgramSettings } from '../programSettings/programSettings.service.js';
 import { getStorableDetails, isCardExpired } from './cards.js';
@@ -55,6 +56,7 @@ function assertWithinCardLimit(methods, card) {
 
 async function storeCard(transaction, clientId, card) {
   await lockAccount(transaction, clientId);
+  assertNotErased(await findClient(transaction, clientId));
   const methods = await listPaymentMethods(transaction, clientId);
   assertWithinCardLimit(methods, card);
 
