@@ -1,6 +1,8 @@
+import { setTimeout } from 'node:timers/promises';
 import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const CLOSE_POLL_INTERVAL_MS = 10;
 
 const typeParsers = new pg.TypeOverrides();
 // The default parser returns local midnight for `date`, which shifts the day across time zones.
@@ -85,5 +87,11 @@ export function createDatabase({ url, poolSize, logger }) {
     }
   }
 
-  return { ...createQueryMethods(pool), runTransaction, pool, close: () => pool.end() };
+  async function close() {
+    // end() abandons a query that waits for a connection, such as a stopping worker's last one.
+    while (pool.waitingCount > 0) await setTimeout(CLOSE_POLL_INTERVAL_MS);
+    await pool.end();
+  }
+
+  return { ...createQueryMethods(pool), runTransaction, pool, close };
 }
