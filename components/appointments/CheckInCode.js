@@ -1,12 +1,12 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { COLORS, SPACING } from '../../styles/tokens';
+import { SPACING } from '../../styles/tokens';
 import { DATE_FORMATS, formatCentreTime } from '../../utils/dates';
 import { formatCode, spellCode } from '../../utils/text';
 import AppText from '../common/AppText';
 import Notice from '../common/Notice';
 import PageIntro from '../common/PageIntro';
+import QrCode from '../common/QrCode';
 import Tag from '../common/Tag';
 import VisitPass from './VisitPass';
 
@@ -33,7 +33,7 @@ export default function CheckInCode({ appointment, now }) {
       {!isCompact && <PageIntro title="Show this at the desk" isCentered />}
       <VisitPass appointment={appointment} now={now}>
         <View accessible role="img" aria-label="Check-in QR code" style={styles.quietZone}>
-          <QRCode value={checkInCode} size={isCompact ? 120 : 180} color={COLORS.navy} />
+          <QrCode value={checkInCode} size={isCompact ? 120 : 180} />
         </View>
         <AppText variant="amount" aria-label={codeLabel} style={styles.code}>
           {formatCode(checkInCode)}
