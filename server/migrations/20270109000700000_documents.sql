@@ -9,6 +9,8 @@ CREATE TABLE documents (
   storage_key text NOT NULL UNIQUE,
   mime text NOT NULL,
   size_bytes integer NOT NULL CHECK (size_bytes > 0),
+  -- SHA-256 of the uploaded parts, which identifies a retry after a lost reply.
+  content_hash bytea,
   status text NOT NULL CHECK (status IN ('uploaded', 'approved', 'rejected')),
   reject_reason text,
   uploaded_at timestamptz(3) NOT NULL,

@@ -154,6 +154,16 @@ describe('a new upload', () => {
     expect(await listDocuments(client)).toHaveLength(2);
   });
 
+  it('keeps one copy of an other document that is sent twice', async () => {
+    const client = await createClient();
+    const upload = { type: 'other', files: [JPEG_BYTES, JPEG_BYTES] };
+    await postDocument(client, upload);
+
+    const { body } = await postDocument(client, upload);
+
+    expect(await listDocuments(client)).toEqual([body]);
+  });
+
   it('replaces the other document that replacesId names', async () => {
     const client = await createClient();
     const rejected = await createDocument(client, { type: 'other', status: 'rejected' });

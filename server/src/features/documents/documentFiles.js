@@ -1,4 +1,5 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
+import { createReadStream } from 'node:fs';
 import { fileTypeFromFile } from 'file-type';
 import { getClientKeyPrefix } from '../../gateways/fileStore.js';
 import { UnprocessableError } from '../../http/errors.js';
@@ -52,4 +53,12 @@ export async function sendDocumentFile(response, fileStore, { type, storageKey, 
     fileName: `${type}.${EXTENSIONS_BY_MIME_TYPE[mime]}`,
     sizeBytes,
   });
+}
+
+export async function hashUploadedFiles(uploadedFiles) {
+  const hash = createHash('sha256');
+  for (const file of uploadedFiles) {
+    for await (const chunk of createReadStream(file.path)) hash.update(chunk);
+  }
+  return hash.digest();
 }

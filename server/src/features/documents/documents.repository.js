@@ -3,12 +3,16 @@ import { createPage } from '../../db/pagination.js';
 const DOCUMENT_COLUMNS = `documents.id, client_id, type, mime, size_bytes, status, reject_reason,
   uploaded_at, reviewed_at`;
 
-export function insertDocument(transaction, { clientId, type, storageKey, mime, sizeBytes }) {
+export function insertDocument(
+  transaction,
+  { clientId, type, storageKey, mime, sizeBytes, contentHash },
+) {
   return transaction.queryRow(
-    `INSERT INTO documents (client_id, type, storage_key, mime, size_bytes, status, uploaded_at)
-     VALUES ($1, $2, $3, $4, $5, 'uploaded', $6)
+    `INSERT INTO documents
+       (client_id, type, storage_key, mime, size_bytes, content_hash, status, uploaded_at)
+     VALUES ($1, $2, $3, $4, $5, $6, 'uploaded', $7)
      RETURNING ${DOCUMENT_COLUMNS}`,
-    [clientId, type, storageKey, mime, sizeBytes, new Date()],
+    [clientId, type, storageKey, mime, sizeBytes, contentHash, new Date()],
   );
 }
 
@@ -63,12 +67,16 @@ export async function isStorageKeyReferenced(database, storageKey) {
 }
 
 /** Deletes the unapproved documents that an upload replaces, and resolves to their storage keys. */
-export async function deleteReplacedDocuments(transaction, { clientId, type, replacesId }) {
+export async function deleteReplacedDocuments(
+  transaction,
+  { clientId, type, replacesId, contentHash },
+) {
   const rows = await transaction.queryRows(
     `DELETE FROM documents
-     WHERE client_id = $1 AND type = $2 AND status <> 'approved' AND (type <> 'other' OR id = $3)
+     WHERE client_id = $1 AND type = $2 AND status <> 'approved'
+       AND (type <> 'other' OR id = $3 OR content_hash = $4)
      RETURNING storage_key`,
-    [clientId, type, replacesId],
+    [clientId, type, replacesId, contentHash],
   );
   return rows.map((row) => row.storageKey);
 }

@@ -5,7 +5,7 @@ import { LIMITS } from '../../limits.js';
 import { addDuration } from '../../utils/dates.js';
 import { assertClientState, OPEN_STATES } from '../clients/clientStates.js';
 import { lockAccount } from '../ledger/ledger.service.js';
-import { createStorageKey, prepareDocumentFile } from './documentFiles.js';
+import { createStorageKey, hashUploadedFiles, prepareDocumentFile } from './documentFiles.js';
 import {
   countDocuments,
   deleteReplacedDocuments,
@@ -43,7 +43,15 @@ export async function uploadDocument(dependencies, { clientId, type, replacesId,
   const { database, fileStore } = dependencies;
   const file = await prepareDocumentFile(uploadedFiles);
   const storageKey = createStorageKey(clientId);
-  const upload = { clientId, type, replacesId, storageKey, mime: file.mime, sizeBytes: file.size };
+  const upload = {
+    clientId,
+    type,
+    replacesId,
+    storageKey,
+    mime: file.mime,
+    sizeBytes: file.size,
+    contentHash: await hashUploadedFiles(uploadedFiles),
+  };
 
   // This job deletes the file if the process dies before the record commits.
   await enqueueFileDeletion(
