@@ -6,8 +6,8 @@ import { nativeAdapters } from './services/nativeAdapters';
 import { resolveApiUrl } from './utils/apiUrl';
 
 const apiUrl = resolveApiUrl({
-  configuredUrl: process.env.EXPO_PUBLIC_API_URL,
-  metroHost: Constants.expoConfig?.hostUri,
+  configuredUrl: Constants.expoConfig.extra.apiUrl,
+  metroHost: Constants.expoConfig.hostUri,
   isDevelopment: __DEV__,
 });
 

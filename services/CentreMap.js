@@ -1,11 +1,12 @@
 import Mapbox, { Camera, MapView, MarkerView } from '@rnmapbox/maps';
+import Constants from 'expo-constants';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import CentreMarker from '../components/centres/CentreMarker';
 import OriginMarker from '../components/centres/OriginMarker';
 import { SPACING } from '../styles/tokens';
 
-const ACCESS_TOKEN = process.env.EXPO_PUBLIC_MAPBOX_TOKEN;
+const ACCESS_TOKEN = Constants.expoConfig.extra.mapboxToken;
 const MARKER_CLEARANCE = 36;
 
 if (ACCESS_TOKEN) {

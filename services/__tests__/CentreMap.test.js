@@ -30,7 +30,7 @@ const PROPS = {
 };
 
 function loadAdapter(accessToken = 'pk.test') {
-  process.env.EXPO_PUBLIC_MAPBOX_TOKEN = accessToken;
+  jest.doMock('expo-constants', () => ({ expoConfig: { extra: { mapboxToken: accessToken } } }));
   return require('../CentreMap').default;
 }
 
