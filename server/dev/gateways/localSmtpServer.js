@@ -15,6 +15,8 @@ export async function startLocalSmtpServer(sentMessages, onEmail = () => {}) {
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    // The mailer keeps its connections open, and closing would wait 30 seconds for them.
+    closeTimeout: 100,
     onData: (stream, session, callback) => storeEmail(stream).then(() => callback(), callback),
   });
   // A sender that is killed mid-message emits `error`, which would terminate this process.

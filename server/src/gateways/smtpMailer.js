@@ -2,6 +2,7 @@ import nodemailer from 'nodemailer';
 import { PermanentDeliveryError } from './deliveryErrors.js';
 
 const TIMEOUT_MS = 10_000;
+const MAX_CONNECTIONS = 10;
 
 /** Replaces an error that holds the server's reply, which can quote the recipient's address. */
 function convertSmtpError(error) {
@@ -14,7 +15,14 @@ function convertSmtpError(error) {
 
 export function createSmtpMailer({ url, from }) {
   const transport = nodemailer.createTransport(
-    { url, connectionTimeout: TIMEOUT_MS, greetingTimeout: TIMEOUT_MS, socketTimeout: TIMEOUT_MS },
+    {
+      url,
+      pool: true,
+      maxConnections: MAX_CONNECTIONS,
+      connectionTimeout: TIMEOUT_MS,
+      greetingTimeout: TIMEOUT_MS,
+      socketTimeout: TIMEOUT_MS,
+    },
     { from },
   );
 
