@@ -24,9 +24,12 @@ global.setTimeout = function setTimeoutInAct(callback, delayMs, ...callbackArgum
   }, delayMs);
 };
 
+// Node shortens a longer delay to 1 ms. The persister requests one when a test resets the clock.
+const MAX_DELAY_MS = 2 ** 31 - 1;
+
 // A query's retry or garbage collection timer must not keep the test process alive.
 timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setTimeout: (callback, delayMs) => setTimeout(callback, Math.min(delayMs, MAX_DELAY_MS)).unref(),
   setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
   clearTimeout: (timer) => clearTimeout(timer),
   clearInterval: (timer) => clearInterval(timer),
