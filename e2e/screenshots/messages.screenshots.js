@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { PROGRAM_SETTINGS } from '../../server/dev/seed/programSettings.js';
 import { renderEmail } from '../../server/src/features/emails/emails.layout.js';
 import { buildUnsubscribeUrl } from '../../server/src/features/preferences/unsubscribeTokens.js';
@@ -120,13 +121,25 @@ test('news email and unsubscribe pages', async ({ app, page, server, captureScre
   await captureScreen('messages-unsubscribed');
 });
 
+const NOTICE_ID = randomUUID();
+
+async function openNoticeFromPush(app, client, page) {
+  await app.launchAs(client);
+  await expect(app.getText('Your account')).toBeVisible();
+  await page.evaluate(
+    (deepLink) => dispatchEvent(new CustomEvent('pushTap', { detail: { deepLink } })),
+    `pacewell://inbox/${NOTICE_ID}`,
+  );
+}
+
 for (const [name, apiPath, openScreen] of [
+  ['notice', `/notifications/${NOTICE_ID}`, openNoticeFromPush],
   ['inbox', '/notifications', openInbox],
   ['notes', '/notes', openNotes],
   ['preferences', '/preferences', openPreferences],
 ]) {
   test(`${name}, without data`, async ({ app, captureQueryStates }) => {
     const client = await createClient();
-    await captureQueryStates(`messages-${name}`, apiPath, () => openScreen(app, client));
+    await captureQueryStates(`messages-${name}`, apiPath, () => openScreen(app, client, page));
   });
 }

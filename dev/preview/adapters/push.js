@@ -4,6 +4,13 @@ function addInertListener() {
   return { remove() {} };
 }
 
+/** Preview a tap with `dispatchEvent(new CustomEvent('pushTap', { detail: { deepLink } }))`. */
+function addTapListener(listener) {
+  const handleTap = (event) => listener(event.detail);
+  addEventListener('pushTap', handleTap);
+  return { remove: () => removeEventListener('pushTap', handleTap) };
+}
+
 /**
  * Grants the permission on request and registers a token, so that the dev console lists each push.
  * Set `sessionStorage.pushPermission = 'denied'` to preview a denial.
@@ -17,5 +24,5 @@ export const push = {
   getToken: async () => ({ token: 'browser-preview', platform: 'android' }),
   addTokenListener: addInertListener,
   addReceivedListener: addInertListener,
-  addTapListener: addInertListener,
+  addTapListener,
 };
