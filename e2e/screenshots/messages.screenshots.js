@@ -127,7 +127,8 @@ async function openNoticeFromPush(app, client, page) {
   await app.launchAs(client);
   await expect(app.getText('Your account')).toBeVisible();
   await page.evaluate(
-    (deepLink) => dispatchEvent(new CustomEvent('pushTap', { detail: { deepLink } })),
+    (deepLink) =>
+      dispatchEvent(new CustomEvent('pushTap', { detail: { deepLink, notificationId: 'tapped' } })),
     `pacewell://inbox/${NOTICE_ID}`,
   );
 }

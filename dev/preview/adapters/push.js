@@ -4,7 +4,7 @@ function addInertListener() {
   return { remove() {} };
 }
 
-/** Preview a tap with `dispatchEvent(new CustomEvent('pushTap', { detail: { deepLink } }))`. */
+/** A `pushTap` CustomEvent with the detail `{ notificationId, deepLink }` previews a tap. */
 function addTapListener(listener) {
   const handleTap = (event) => listener(event.detail);
   addEventListener('pushTap', handleTap);
