@@ -25,10 +25,13 @@ const styles = StyleSheet.create({
   header: {
     minHeight: 60,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: SPACING.md,
+    columnGap: SPACING.md,
+    rowGap: SPACING.xs,
     paddingHorizontal: SPACING.gutter,
     paddingVertical: SPACING.sm,
   },
-  text: { flex: 1 },
+  text: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -27,6 +27,7 @@ const COMPLIANCE_TAGS = {
 function describeDueDate({ account, autopayRunDate }) {
   const { balanceCents, pastDueCents, nextDueDate, currency } = account;
   if (pastDueCents > 0) {
+    if (pastDueCents === balanceCents) return `Was due ${formatShortDate(nextDueDate)}`;
     return `${formatCents(pastDueCents, currency)} overdue since ${formatShortDate(nextDueDate)}`;
   }
   return joinDetails(

@@ -21,11 +21,11 @@ function UrgentCard({ borderColor, routeName, routeParams, ...rowProps }) {
 }
 
 function UnlockCodeCard({ unlockCode, label, now }) {
-  const expiry = `expires in ${formatTimeUntil(unlockCode.expiresAt, now)}`;
+  const remainingTime = formatTimeUntil(unlockCode.expiresAt, now);
 
   return (
     <UrgentCard
-      aria-label={`Unlock code ${spellCode(unlockCode.code)}, ${unlockCode.vehicleModel}, ${expiry}`}
+      aria-label={`Unlock code ${spellCode(unlockCode.code)}, ${unlockCode.vehicleModel}, expires in ${remainingTime}`}
       icon="key"
       variant="warning"
       borderColor={COLORS.accent}
@@ -34,7 +34,7 @@ function UnlockCodeCard({ unlockCode, label, now }) {
           {formatCode(unlockCode.code)}
         </AppText>
       }
-      subtitle={joinDetails(label, expiry)}
+      subtitle={joinDetails(label, `${remainingTime} left`)}
       routeName={ROUTES.UNLOCK_CODE}
       routeParams={{ unlockCodeId: unlockCode.id }}
     />
