@@ -139,7 +139,7 @@ for (const [name, apiPath, openScreen] of [
   ['notes', '/notes', openNotes],
   ['preferences', '/preferences', openPreferences],
 ]) {
-  test(`${name}, without data`, async ({ app, captureQueryStates }) => {
+  test(`${name}, without data`, async ({ app, page, captureQueryStates }) => {
     const client = await createClient();
     await captureQueryStates(`messages-${name}`, apiPath, () => openScreen(app, client, page));
   });
